@@ -1,0 +1,21 @@
+import { callFunction } from './client.js';
+
+const SCHEDULED_FUNCTION_NAMES = ['expireTransfers', 'alertLeftOpenLocks'];
+const SCHEDULE_INTERVAL_MS = 60_000;
+
+/** Runs a scheduled function once, with the server's clock at `now`. */
+const runScheduledFunction = (name, now) => callFunction('runScheduledFunction', { name, now });
+
+/** Stands in for Cloud Scheduler, which has no emulator. Returns a function that stops it. */
+const startScheduler = clock => {
+  const timer = setInterval(() => {
+    for (const name of SCHEDULED_FUNCTION_NAMES) {
+      runScheduledFunction(name, clock.getNow()).catch(error =>
+        console.error(`Scheduled function "${name}" failed: ${error.message}`),
+      );
+    }
+  }, SCHEDULE_INTERVAL_MS);
+  return () => clearInterval(timer);
+};
+
+export { runScheduledFunction, startScheduler };
