@@ -1,0 +1,84 @@
+import { openLockConnection } from './lockConnection.js';
+
+/** Holds at most one connection per lock, and shares it between callers with one credential. */
+const createConnectionPool = connector => {
+  const entriesBySerial = new Map();
+  const retentions = new Set();
+  const listeners = new Set();
+
+  const notifyListeners = event => listeners.forEach(listener => listener(event));
+
+  /** Rethrows `outOfRange`, since a second search would only double the wait. */
+  const closeEntry = async entry => {
+    try {
+      const connection = await entry.pendingConnection;
+      await connection.closeAfterQueuedCommands();
+    } catch (error) {
+      if (error.reason === 'outOfRange') {
+        throw error;
+      }
+    }
+  };
+
+  const openConnection = async (target, signal, previousEntry) => {
+    if (previousEntry) {
+      await closeEntry(previousEntry);
+    }
+    const { serial } = target;
+    const isRetained = () => [...retentions].some(retention => retention.serial === serial);
+    const runHandshake = channel => openLockConnection({ channel, target, isRetained });
+    return connector.connect({ serial, signal, runHandshake });
+  };
+
+  const addEntry = (target, signal, previousEntry) => {
+    const { serial } = target;
+    const pendingConnection = openConnection(target, signal, previousEntry);
+    const entry = { target, pendingConnection };
+    entriesBySerial.set(serial, entry);
+
+    const removeEntry = () => {
+      if (entriesBySerial.get(serial) === entry) {
+        entriesBySerial.delete(serial);
+      }
+    };
+    const trackConnection = connection => {
+      notifyListeners({ serial, isConnected: true });
+      connection.signal.subscribe(() => {
+        removeEntry();
+        notifyListeners({ serial, isConnected: false });
+      });
+    };
+    pendingConnection.then(trackConnection, removeEntry);
+    return entry;
+  };
+
+  const getConnection = (target, signal) => {
+    signal.throwIfClosed();
+    const entry = entriesBySerial.get(target.serial);
+    const isReusable =
+      entry?.target.credential === target.credential &&
+      entry.target.credentialKey === target.credentialKey;
+    return (isReusable ? entry : addEntry(target, signal, entry)).pendingConnection;
+  };
+
+  const retainConnection = ({ serial }) => {
+    const retention = { serial };
+    retentions.add(retention);
+    return () => {
+      retentions.delete(retention);
+    };
+  };
+
+  const subscribeToConnections = listener => {
+    listeners.add(listener);
+    return () => {
+      listeners.delete(listener);
+    };
+  };
+
+  const forgetConnections = () => entriesBySerial.clear();
+
+  return { getConnection, retainConnection, subscribeToConnections, forgetConnections };
+};
+
+export { createConnectionPool };
