@@ -46,6 +46,10 @@ const getAccessIntervals = ({ role, permissions, lockId, site, from, to }) => {
   );
 };
 
+/** Whether the time rules allow `lockId` at `now`, wherever the member is. */
+const hasScheduledAccess = ({ role, permissions, lockId, site, now }) =>
+  getAccessIntervals({ role, permissions, lockId, site, from: now, to: now + 1 }).length > 0;
+
 /** The first time after `now` at which access to `lockId` begins, or null if it never does. */
 const findNextAccessTime = ({ role, permissions, lockId, site, now }) => {
   if (role === 'manager') {
@@ -58,4 +62,10 @@ const findNextAccessTime = ({ role, permissions, lockId, site, now }) => {
   return mergeIntervals(intervals).find(([start]) => start > now)?.[0] ?? null;
 };
 
-export { evaluateAccess, filterLockPermissions, findNextAccessTime, getAccessIntervals };
+export {
+  evaluateAccess,
+  filterLockPermissions,
+  findNextAccessTime,
+  getAccessIntervals,
+  hasScheduledAccess,
+};

@@ -66,4 +66,6 @@ const getScheduleIntervals = (schedule, timeZone, from, to) => {
   return hasBothLimits ? clipIntervals([[schedule.startsAt, schedule.endsAt]], from, to) : [];
 };
 
-export { getScheduleIntervals, mergeIntervals };
+const hasScheduleEnded = ({ endsAt }, now) => Number.isFinite(endsAt) && endsAt <= now;
+
+export { getScheduleIntervals, hasScheduleEnded, mergeIntervals };

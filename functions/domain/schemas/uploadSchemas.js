@@ -66,7 +66,7 @@ const uploadPhotoSchema = organizationRequestSchema.extend({
 });
 
 const photoQuerySchema = organizationRequestSchema.extend({
-  attemptId: idSchema,
+  evidenceId: idSchema,
   size: z.enum(['full', 'thumbnail']),
 });
 
