@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Modal, Pressable, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../assets/colors.js';
+import { MIN_TARGET_SIZE, fontSizes, spacing } from '../assets/dimensions.js';
 
 const getButtonStyle = ({ pressed }) => [styles.button, pressed && styles.pressedButton];
 
@@ -53,11 +54,21 @@ const styles = StyleSheet.create({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.divider,
   },
-  title: { flex: 1, textAlign: 'center', fontSize: 17, fontWeight: 'bold', color: colors.text },
-  button: { minHeight: 48, justifyContent: 'center', paddingHorizontal: 20 },
+  title: {
+    flex: 1,
+    textAlign: 'center',
+    fontSize: fontSizes.label,
+    fontWeight: 'bold',
+    color: colors.text,
+  },
+  button: {
+    minHeight: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.medium,
+  },
   pressedButton: { opacity: 0.5 },
-  cancelLabel: { fontSize: 17, color: colors.primary },
-  doneLabel: { fontSize: 17, fontWeight: 'bold', color: colors.primary },
+  cancelLabel: { fontSize: fontSizes.label, color: colors.primary },
+  doneLabel: { fontSize: fontSizes.label, fontWeight: 'bold', color: colors.primary },
   picker: { alignSelf: 'center' },
 });
 

@@ -29,10 +29,14 @@ const listAndroidPermissions = kind => {
 const listPermissions = kind =>
   Platform.OS === 'ios' ? listIosPermissions(kind) : listAndroidPermissions(kind);
 
+// Without Bluetooth hardware there is no permission to grant; the lock transport reports that.
+const isGranted = (kind, status) =>
+  status === RESULTS.GRANTED || (kind === 'bluetooth' && status === RESULTS.UNAVAILABLE);
+
 /** Never prompts. `kind` is 'bluetooth', 'camera' or 'location'. */
 const checkPermission = async kind => {
   const statuses = await checkMultiple(listPermissions(kind));
-  return Object.values(statuses).every(status => status === RESULTS.GRANTED);
+  return Object.values(statuses).every(status => isGranted(kind, status));
 };
 
 const requestPermission = async kind => {
