@@ -32,6 +32,7 @@ const loadNotifications = async ({ os = 'ios', initialNotification = null } = {}
     createTriggerNotification: jest.fn().mockResolvedValue(null),
     displayNotification: jest.fn().mockResolvedValue(null),
     getInitialNotification: async () => initialNotification,
+    getNotificationSettings: jest.fn().mockResolvedValue({ authorizationStatus: 0 }),
     getTriggerNotificationIds: async () => ['reminder-1'],
     requestPermission: jest.fn(),
     setNotificationCategories: jest.fn().mockResolvedValue(null),
@@ -65,6 +66,14 @@ test.each([
   nativeModule.requestPermission.mockResolvedValue({ authorizationStatus });
 
   await expect(requestPermission()).resolves.toBe(expected);
+});
+
+test('makes no request when notifications are already allowed', async () => {
+  const { nativeModule, requestPermission } = await loadNotifications({ os: 'android' });
+  nativeModule.getNotificationSettings.mockResolvedValue({ authorizationStatus: 1 });
+
+  await expect(requestPermission()).resolves.toBe(true);
+  expect(nativeModule.requestPermission).not.toHaveBeenCalled();
 });
 
 describe('on Android', () => {

@@ -66,10 +66,12 @@ const buildNotification = ({ id, title, body, category, data, timeoutMs }) => ({
   ios: { categoryId: category, sound: 'default' },
 });
 
-const requestPermission = async () => {
-  const { authorizationStatus } = await notifee.requestPermission();
-  return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
-};
+const isAuthorized = settings => settings.authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+
+// The check comes first because Android settles a request only once the app is in the foreground.
+const requestPermission = async () =>
+  isAuthorized(await notifee.getNotificationSettings()) ||
+  isAuthorized(await notifee.requestPermission());
 
 const showNotice = async notice => {
   await registerCategory(notice.category);
