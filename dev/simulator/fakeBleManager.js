@@ -204,4 +204,4 @@ const createFakeBleManager = ({ radio, mtu = 185, linkModel = INSTANT_LINK_MODEL
   };
 };
 
-export { createFakeBleManager };
+export { FAULT_NAMES, createFakeBleManager };

@@ -24,6 +24,8 @@ const createRemoteRadio = url => {
     const openSocket = () => {
       webSocket = new WebSocket(url);
       webSocket.onmessage = ({ data }) => onEvent(JSON.parse(data));
+      // Every error is followed by a close event.
+      webSocket.onerror = () => {};
       webSocket.onclose = () => {
         onEvent({ type: 'radioLost' });
         reconnectTimer = setTimeout(openSocket, RECONNECT_DELAY_MS);

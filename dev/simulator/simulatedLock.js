@@ -10,6 +10,7 @@ const INITIAL_HARDWARE_STATE = {
   clockDriftMs: 0,
   isInRange: true,
   isConnected: false,
+  isLatchMoving: false,
   isResponding: true,
   responseDelayMs: 0,
   dropTiming: null,
@@ -20,7 +21,7 @@ const INITIAL_HARDWARE_STATE = {
 const createSimulatedLock = ({ serial, clock }) => {
   const memory = createLockMemory(clock, { serial, ...INITIAL_HARDWARE_STATE });
   const { getState, setState } = memory;
-  const delayTimers = [];
+  let latchTimer = null;
   let connection = null;
 
   const getPublicState = () => {
@@ -32,24 +33,28 @@ const createSimulatedLock = ({ serial, clock }) => {
 
   const handleLatchCommand = (command, context, sendResponse) => {
     const { dropTiming, responseDelayMs } = getState();
-    const moveLatch = () => sendResponse(executeCommand(memory, command, context));
+    const moveLatch = () => {
+      sendResponse(executeCommand(memory, command, context));
+      setState({ isLatchMoving: false });
+    };
+    setState({ dropTiming: null, isLatchMoving: dropTiming !== 'before' });
     if (dropTiming) {
-      setState({ dropTiming: null });
       dropConnection();
     }
     if (dropTiming === 'before') {
       return;
     }
     if (responseDelayMs > 0) {
-      delayTimers.push(setTimeout(moveLatch, responseDelayMs));
+      latchTimer = setTimeout(moveLatch, responseDelayMs);
     } else {
       moveLatch();
     }
   };
 
-  /** Ends the connection and cancels delayed commands, which leaves no timer running. */
+  /** Ends the connection and cancels a delayed command, which leaves no timer running. */
   const dispose = () => {
-    delayTimers.splice(0).forEach(timer => clearTimeout(timer));
+    clearTimeout(latchTimer);
+    setState({ isLatchMoving: false });
     dropConnection();
   };
 
@@ -71,7 +76,10 @@ const createSimulatedLock = ({ serial, clock }) => {
     }
   };
 
-  const isAdvertising = () => getState().isInRange && !getState().isConnected;
+  const isAdvertising = () => {
+    const { isInRange, isConnected, isLatchMoving } = getState();
+    return isInRange && !isConnected && !isLatchMoving;
+  };
 
   /** Returns the lock's end of a new connection, or null if it is out of range or busy. */
   const acceptConnection = ({ onFrame, onClose }) => {

@@ -38,7 +38,7 @@ const sendWithOneRetry = async (command, getConnection) => {
   try {
     return await connection.sendCommand(command, deadline);
   } catch (error) {
-    if (!(error instanceof ExchangeError) || error.cause instanceof TimeoutError) {
+    if (!(error instanceof ExchangeError) || Date.now() >= deadline) {
       throw error;
     }
     const newConnection = await reconnectForResend(error, connection, getConnection);

@@ -30,7 +30,7 @@ const exchangeHandshake = async (channel, request, expectedType) => {
   });
   const response = decodeCbor(handshakeResponseCodec, message);
   if (response.type !== expectedType) {
-    const isAlreadyPaired = response.type === 'alreadyPaired';
+    const isAlreadyPaired = response.type === 'alreadyPaired' && request.type !== 'authenticate';
     throw new AppError(isAlreadyPaired ? 'alreadyPaired' : 'lockAuthenticationFailed');
   }
   return response;

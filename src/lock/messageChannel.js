@@ -32,7 +32,7 @@ const openMessageChannel = async openLink => {
 
   /**
    * Sends `request` and returns the response, one exchange at a time. `timeoutMs` applies to each
-   * frame, since a long request takes minutes at the smallest MTU. Returns null if `shouldAbandon`
+   * frame, since a config has hundreds of them at the smallest MTU. Returns null if `shouldAbandon`
    * is true between two frames. A failure closes the link.
    */
   const exchangeMessage = async (request, { timeoutMs, shouldAbandon }) => {

@@ -69,11 +69,11 @@ const createScanner = getManager => {
 
   /** Leaves an unused scan running for as long as Android would refuse to start another. */
   const scheduleStop = () => {
-    const [oldestStartTime] = recentStartTimes;
-    const throttleEndsAt = oldestStartTime + SCAN_THROTTLE_WINDOW_MS + SCAN_THROTTLE_MARGIN_MS;
-    if (recentStartTimes.length === MAX_SCAN_STARTS && Date.now() < throttleEndsAt) {
+    const windowMs = SCAN_THROTTLE_WINDOW_MS + SCAN_THROTTLE_MARGIN_MS;
+    const oldestStartAgeMs = Math.max(Date.now() - recentStartTimes[0], 0);
+    if (recentStartTimes.length === MAX_SCAN_STARTS && oldestStartAgeMs < windowMs) {
       clearTimeout(stopTimer);
-      stopTimer = setTimeout(stopUnusedScan, throttleEndsAt - Date.now());
+      stopTimer = setTimeout(stopUnusedScan, windowMs - oldestStartAgeMs);
     } else {
       stopUnusedScan();
     }
