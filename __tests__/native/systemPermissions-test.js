@@ -83,6 +83,17 @@ test('does not report absent Bluetooth hardware as a refused permission', async 
   await expect(requestPermission('bluetooth')).resolves.toBe(true);
 });
 
+test('opens one prompt at a time', async () => {
+  const { library, requestPermission } = loadPermissions({});
+  library.requestMultiple.mockReturnValue(new Promise(() => {}));
+
+  requestPermission('camera');
+  requestPermission('location');
+  await new Promise(setImmediate);
+
+  expect(library.requestMultiple).toHaveBeenCalledTimes(1);
+});
+
 test('checks a permission without prompting', async () => {
   const { library, checkPermission } = loadPermissions({});
 

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { Linking, Platform } from 'react-native';
 import {
   PERMISSIONS,
@@ -8,6 +9,9 @@ import {
 } from 'react-native-permissions';
 
 const ANDROID_12_API_LEVEL = 31;
+
+// Android cancels a permission request that is made while another prompt is open.
+const promptMutex = new Mutex();
 
 const listIosPermissions = kind => {
   const { BLUETOOTH, CAMERA, LOCATION_WHEN_IN_USE } = PERMISSIONS.IOS;
@@ -43,7 +47,7 @@ const requestPermission = async kind => {
   if (await checkPermission(kind)) {
     return true;
   }
-  await requestMultiple(listPermissions(kind));
+  await promptMutex.runExclusive(() => requestMultiple(listPermissions(kind)));
   // On iOS the request reports a granted Bluetooth permission as unavailable while the radio is off.
   return checkPermission(kind);
 };
