@@ -8,4 +8,7 @@ class AppError extends Error {
   }
 }
 
-export { AppError };
+/** The server received a request and refused it, so a retry would be refused too. */
+class RefusalError extends AppError {}
+
+export { AppError, RefusalError };
