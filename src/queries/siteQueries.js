@@ -1,0 +1,7 @@
+import { useServerMutation } from './useServerMutation.js';
+
+const useSaveSite = () => useServerMutation('saveSite', 'snapshot');
+
+const useDeleteSite = () => useServerMutation('deleteSite', 'snapshot');
+
+export { useDeleteSite, useSaveSite };

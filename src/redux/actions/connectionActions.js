@@ -1,0 +1,120 @@
+import { MINUTE_MS } from '../../../functions/domain/limits.js';
+import { normalizeBattery } from '../../../functions/domain/lockHealth.js';
+import { AppError } from '../../errors.js';
+import { saveObservation } from '../../storage/observationStorage.js';
+import { locksObserved, logQueued } from '../reducers/locksReducer.js';
+import { uploadRequested } from '../reducers/syncReducer.js';
+import { selectLock } from '../selectors/lockSelectors.js';
+import { selectIsServerReachable, selectUserId } from '../selectors/sessionSelectors.js';
+import { getCurrentTime } from './clockActions.js';
+import { runInBackground } from './errorActions.js';
+import { addQueueItems, createQueueItems } from './queueActions.js';
+import { callServer } from './serverActions.js';
+
+const MAX_LOCK_CLOCK_ERROR_MS = MINUTE_MS;
+
+/** The lock with `lockId`, and the serial and credential that the transport needs for it. */
+const getLockTarget = lockId => (_dispatch, getState) => {
+  const lock = selectLock(getState(), lockId);
+  const credential = getState().snapshot.credentials[lockId];
+  if (!lock || !credential) {
+    throw new AppError(lock ? 'accessStale' : 'noPermission');
+  }
+  return { lock, target: { serial: lock.serial, ...credential } };
+};
+
+const recordLockStatus =
+  (lockId, status) =>
+  (dispatch, _getState, { keyValueStore }) => {
+    const isOpen = status.state === 'unlocked';
+    const observation = {
+      id: lockId,
+      state: status.state,
+      stateSequenceNumber: status.stateSequenceNumber,
+      stateChangedAt: status.stateChangedAt,
+      holderUserId: isOpen ? status.userId : null,
+      holderName: isOpen ? status.userName : null,
+      heldSince: isOpen ? status.stateChangedAt : null,
+      battery: normalizeBattery(status.battery),
+      lastSeenAt: dispatch(getCurrentTime()),
+    };
+    dispatch(locksObserved([observation]));
+    dispatch(runInBackground(() => saveObservation(keyValueStore, observation)));
+  };
+
+const queuePayloads = (userId, lock, payloads) => (dispatch, getState) => {
+  if (selectUserId(getState()) !== userId || !selectLock(getState(), lock.id)) {
+    throw new AppError('noPermission');
+  }
+  return dispatch(addQueueItems(userId, dispatch(createQueueItems(lock, payloads))));
+};
+
+/** Queues every record that the server lacks, whoever caused it. */
+const relayLockLog =
+  (userId, lock, target) =>
+  async (dispatch, _getState, { lockTransport }) => {
+    let { status } = await lockTransport.connectToLock(target);
+    let fromSequenceNumber = lock.nextLogSequenceNumber;
+    while (fromSequenceNumber <= status.lastSequenceNumber) {
+      const page = await lockTransport.readLogRecords(target, { fromSequenceNumber });
+      const payloads = page.records.map(({ sequenceNumber, record }) => ({
+        type: 'record',
+        id: `${lock.id}-${sequenceNumber}`,
+        record,
+      }));
+      await dispatch(queuePayloads(userId, lock, payloads));
+      status = page.status;
+      fromSequenceNumber = page.records.at(-1).sequenceNumber + 1;
+      dispatch(logQueued({ lockId: lock.id, nextLogSequenceNumber: fromSequenceNumber }));
+    }
+  };
+
+const correctLockClock =
+  (lockId, target) =>
+  async (dispatch, _getState, { lockTransport }) => {
+    const { challenge } = await lockTransport.connectToLock(target);
+    const signedTime = await dispatch(callServer('signLockClock', { lockId, challenge }));
+    await lockTransport.setClock(target, signedTime);
+  };
+
+/** Delivers the lock's config, queues its log and battery reading, and corrects its clock. */
+const maintainLock =
+  (lockId, status) =>
+  async (dispatch, getState, { lockTransport }) => {
+    const userId = selectUserId(getState());
+    const { lock, target } = dispatch(getLockTarget(lockId));
+    const now = dispatch(getCurrentTime());
+
+    if (lock.pendingConfig && status.appliedConfigVersion < lock.configVersion) {
+      await lockTransport.applyConfig(target, lock.pendingConfig);
+    }
+    try {
+      await dispatch(relayLockLog(userId, lock, target));
+      const { battery, stateSequenceNumber } = status;
+      const sighting = { type: 'status', id: `${lockId}-status`, battery, stateSequenceNumber };
+      await dispatch(queuePayloads(userId, lock, [{ ...sighting, at: now }]));
+    } finally {
+      dispatch(uploadRequested());
+    }
+    const isClockWrong = Math.abs(status.clockMs - now) > MAX_LOCK_CLOCK_ERROR_MS;
+    if (isClockWrong && selectIsServerReachable(getState())) {
+      await dispatch(runInBackground(correctLockClock(lockId, target)));
+    }
+  };
+
+const readLockStatus =
+  lockId =>
+  async (dispatch, _getState, { lockTransport }) => {
+    const status = await lockTransport.getStatus(dispatch(getLockTarget(lockId)).target);
+    dispatch(recordLockStatus(lockId, status));
+    return status;
+  };
+
+/** Everything that a phone does for a lock that it meets. `onFound` runs once the state is known. */
+const syncLock = (lockId, onFound) => async dispatch => {
+  const status = await dispatch(readLockStatus(lockId));
+  onFound?.();
+  await dispatch(maintainLock(lockId, status));
+};
+
+export { getLockTarget, readLockStatus, recordLockStatus, syncLock };

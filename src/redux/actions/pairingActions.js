@@ -1,0 +1,33 @@
+import { AppError } from '../../errors.js';
+import { getLockTarget, syncLock } from './connectionActions.js';
+import { callServer } from './serverActions.js';
+import { refreshSnapshot } from './snapshotActions.js';
+import { uploadQueuedEvents } from './uploadActions.js';
+
+/** Resolves to the id of the paired lock, which has no name yet. */
+const pairLock =
+  serial =>
+  async (dispatch, _getState, { lockTransport }) => {
+    const { lockId } = await lockTransport.pair(serial, lockPublicKey =>
+      dispatch(callServer('pairLock', { serial, lockPublicKey })),
+    );
+    await dispatch(refreshSnapshot());
+    return lockId;
+  };
+
+/** Erases the lock's keys, codes and log, after that log has reached the server. */
+const resetLock =
+  lockId =>
+  async (dispatch, _getState, { lockTransport, systemPermissions }) => {
+    if (!(await systemPermissions.requestPermission('bluetooth'))) {
+      throw new AppError('bluetoothDenied');
+    }
+    await dispatch(syncLock(lockId));
+    await dispatch(uploadQueuedEvents());
+    const { result } = await lockTransport.resetLock(dispatch(getLockTarget(lockId)).target);
+    if (result !== 'ok') {
+      throw new AppError(result);
+    }
+  };
+
+export { pairLock, resetLock };

@@ -1,0 +1,113 @@
+import { loadClockState, saveClockState } from '../../storage/clockStorage.js';
+import {
+  loadCredentials,
+  removeCredentials,
+  saveCredentials,
+} from '../../storage/credentialStorage.js';
+import { loadObservations, removeObservations } from '../../storage/observationStorage.js';
+import { loadSnapshot, removeSnapshot, saveSnapshot } from '../../storage/snapshotStorage.js';
+import { locksObserved } from '../reducers/locksReducer.js';
+import { snapshotCleared, snapshotLoaded } from '../reducers/snapshotReducer.js';
+import { refreshApplied, refreshStarted } from '../reducers/syncReducer.js';
+import { selectOrgId, selectUserId } from '../selectors/sessionSelectors.js';
+import { getCurrentTime } from './clockActions.js';
+import { runInBackground } from './errorActions.js';
+import { callServer } from './serverActions.js';
+
+const restoreSnapshot =
+  userId =>
+  async (dispatch, _getState, { keyValueStore, keychain }) => {
+    const [snapshot, credentials, observations, clockState] = await Promise.all([
+      loadSnapshot(keyValueStore, userId),
+      loadCredentials(keychain, userId),
+      loadObservations(keyValueStore),
+      loadClockState(keyValueStore),
+    ]);
+    if (snapshot) {
+      dispatch(snapshotLoaded({ ...snapshot, credentials, clockState }));
+      dispatch(locksObserved(observations));
+    }
+  };
+
+/** The caller holds `mutexes.accessStorage`. */
+const eraseSnapshot =
+  () =>
+  async (dispatch, _getState, { keyValueStore, keychain, lockTransport }) => {
+    dispatch(snapshotCleared());
+    await Promise.all([
+      lockTransport.disconnectAll(),
+      removeCredentials(keychain),
+      removeSnapshot(keyValueStore),
+      removeObservations(keyValueStore),
+    ]);
+  };
+
+const applySnapshot =
+  (userId, { credentials, ...snapshot }) =>
+  async (dispatch, _getState, { clock, keyValueStore, keychain }) => {
+    const clockState = { latestDeviceTime: clock.getNow(), isSetBack: false };
+    dispatch(snapshotLoaded({ ...snapshot, credentials, clockState }));
+    // With a full disk the refresh still holds until the app restarts.
+    await dispatch(
+      runInBackground(async () => {
+        await saveClockState(keyValueStore, clockState);
+        await saveCredentials(keychain, userId, credentials);
+        await saveSnapshot(keyValueStore, userId, snapshot);
+      }),
+    );
+  };
+
+const fetchSnapshot =
+  orgId =>
+  async (dispatch, _getState, { clock }) => {
+    const snapshot = await dispatch(callServer('getSnapshot', { orgId }));
+    return { ...snapshot, serverOffsetMs: snapshot.serverTime - clock.getNow() };
+  };
+
+/** The snapshot of `orgId`, else of another organization of the user, else null. */
+const fetchAvailableSnapshot = orgId => async dispatch => {
+  if (orgId) {
+    try {
+      return await dispatch(fetchSnapshot(orgId));
+    } catch (error) {
+      if (error.reason !== 'notMember') {
+        throw error;
+      }
+    }
+  }
+  const { organizations } = await dispatch(callServer('getAccount'));
+  return organizations.length > 0 ? dispatch(fetchSnapshot(organizations[0].id)) : null;
+};
+
+/** Refreshes the snapshot. With `nextOrgId`, switches to that organization. */
+const refreshSnapshot =
+  nextOrgId =>
+  async (dispatch, getState, { mutexes }) => {
+    const userId = selectUserId(getState());
+    const currentOrgId = selectOrgId(getState());
+    const isSwitch = Boolean(nextOrgId) && nextOrgId !== currentOrgId;
+    dispatch(refreshStarted());
+    const refreshNumber = getState().sync.startedRefreshNumber;
+
+    const snapshot = await dispatch(fetchAvailableSnapshot(nextOrgId ?? currentOrgId));
+
+    await mutexes.accessStorage.runExclusive(async () => {
+      const { appliedRefreshNumber, startedRefreshNumber } = getState().sync;
+      const isOutdated = !isSwitch && refreshNumber <= appliedRefreshNumber;
+      if (isOutdated || selectUserId(getState()) !== userId) {
+        return;
+      }
+      // A switch outdates every refresh in flight, since those are for the previous organization.
+      dispatch(refreshApplied(isSwitch ? startedRefreshNumber : refreshNumber));
+      await dispatch(snapshot ? applySnapshot(userId, snapshot) : eraseSnapshot());
+    });
+  };
+
+const refreshSnapshotIfOlder = maxAgeMs => async (dispatch, getState) => {
+  const { orgId, serverTime } = getState().snapshot;
+  if (orgId && dispatch(getCurrentTime()) - serverTime > maxAgeMs) {
+    await dispatch(refreshSnapshot());
+  }
+};
+
+export { eraseSnapshot, refreshSnapshot, refreshSnapshotIfOlder, restoreSnapshot };
