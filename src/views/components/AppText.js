@@ -1,0 +1,22 @@
+import { StyleSheet, Text } from 'react-native';
+
+import { colors } from '../../assets/colors.js';
+import { fontSizes } from '../../assets/dimensions.js';
+
+const AppText = ({ variant = 'body', color, isCentered, style, ...textProps }) => (
+  <Text
+    style={[styles[variant], color && { color }, isCentered && styles.centered, style]}
+    {...textProps}
+  />
+);
+
+const styles = StyleSheet.create({
+  display: { color: colors.text, fontSize: fontSizes.display, fontWeight: 'bold' },
+  title: { color: colors.text, fontSize: fontSizes.title, fontWeight: 'bold' },
+  label: { color: colors.text, fontSize: fontSizes.label, fontWeight: 'bold' },
+  body: { color: colors.text, fontSize: fontSizes.label },
+  caption: { color: colors.secondaryText, fontSize: fontSizes.body },
+  centered: { textAlign: 'center' },
+});
+
+export default AppText;

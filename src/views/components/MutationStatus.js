@@ -1,0 +1,21 @@
+import ErrorNotice from './ErrorNotice.js';
+import Notice from './Notice.js';
+
+/** Shows that one of `mutations` is still being retried, or why it was refused. */
+const MutationStatus = ({ mutations, isStrip = true }) => {
+  const delayedMutation = mutations.find(mutation => mutation.isDelayed);
+  if (delayedMutation) {
+    return (
+      <Notice
+        icon="cloud-upload"
+        tone="unlocked"
+        message="Not sent yet. Yardkey keeps trying while this screen is open."
+        action={{ label: 'Stop trying', onPress: delayedMutation.cancel }}
+        isStrip={isStrip}
+      />
+    );
+  }
+  return <ErrorNotice error={mutations.find(({ error }) => error)?.error} isStrip={isStrip} />;
+};
+
+export default MutationStatus;
