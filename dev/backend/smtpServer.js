@@ -15,14 +15,13 @@ const checkRecipient = async ({ address }) => {
 };
 
 const receiveMessage = async (stream, session) => {
-  const { messageId, from, subject, text, html } = await simpleParser(stream);
+  const { messageId, from, subject, text } = await simpleParser(stream);
   appendToMailbox({
     id: messageId,
     sender: from.text,
     recipients: session.envelope.rcptTo.map(({ address }) => address),
     subject,
     text,
-    html: html || null,
   });
 };
 

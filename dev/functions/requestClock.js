@@ -28,6 +28,4 @@ const bindToCallerClock = cloudFunction =>
       offsetStorage.run(readServerClockOffset(getCallerDomain(args[0])), target, ...args),
   });
 
-const runAtTime = (now, callback) => offsetStorage.run(now - Date.now(), callback);
-
-export { bindToCallerClock, requestClock, runAtTime };
+export { bindToCallerClock, requestClock };
