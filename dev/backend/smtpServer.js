@@ -1,9 +1,7 @@
 import { callbackify } from 'node:util';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
-import { BACKEND_PORTS } from '../addresses.js';
 import { listenOnLoopback } from '../loopbackServer.js';
-import { appendToMailbox } from './mailbox.js';
 
 // Mail to an address with this prefix is refused, which exercises the "mail failed" path.
 const REFUSED_ADDRESS_PREFIX = 'bounce';
@@ -14,29 +12,33 @@ const checkRecipient = async ({ address }) => {
   }
 };
 
-const receiveMessage = async (stream, session) => {
+const parseMessage = async (stream, session) => {
   const { messageId, from, subject, text } = await simpleParser(stream);
-  appendToMailbox({
+  return {
     id: messageId,
     sender: from.text,
     recipients: session.envelope.rcptTo.map(({ address }) => address),
     subject,
     text,
-  });
+  };
 };
 
-/** Returns a function that stops the server. */
-const startSmtpServer = async () => {
+/** Calls `onMessage` with each received message. Port 0 selects a free port. */
+const startSmtpServer = async ({ port, onMessage }) => {
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
     onRcptTo: callbackify(checkRecipient),
-    onData: callbackify(receiveMessage),
+    onData: callbackify(async (stream, session) => {
+      onMessage(await parseMessage(stream, session));
+    }),
   });
   smtpServer.on('error', error => console.error(`SMTP connection failed: ${error.message}`));
-  await listenOnLoopback(smtpServer.server, BACKEND_PORTS.smtp);
-  return () => new Promise(resolve => smtpServer.close(resolve));
+  return {
+    port: await listenOnLoopback(smtpServer.server, port),
+    stop: () => new Promise(resolve => smtpServer.close(resolve)),
+  };
 };
 
 export { startSmtpServer };

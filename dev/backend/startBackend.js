@@ -1,6 +1,7 @@
 import { BACKEND_PORTS } from '../addresses.js';
 import { assertPortsFree, assertPrerequisites } from '../prerequisites.js';
 import { startEmulators } from './emulators.js';
+import { appendToMailbox } from './mailbox.js';
 import { startSmtpServer } from './smtpServer.js';
 import { deleteStateDirectory } from './stateDirectory.js';
 
@@ -11,7 +12,12 @@ const startBackend = async addCleanup => {
 
   deleteStateDirectory();
   addCleanup(deleteStateDirectory);
-  addCleanup(await startSmtpServer());
+
+  const smtpServer = await startSmtpServer({
+    port: BACKEND_PORTS.smtp,
+    onMessage: appendToMailbox,
+  });
+  addCleanup(smtpServer.stop);
 
   console.log('Starting the Firebase emulators…');
   await startEmulators(addCleanup);
