@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 
-import { isOpen, triageLocks } from '../redux/selectors/attentionSelectors.js';
+import { triageLocks } from '../redux/selectors/attentionSelectors.js';
 import { selectLocksInService } from '../redux/selectors/lockSelectors.js';
 import { selectOrganizationName } from '../redux/selectors/sessionSelectors.js';
 import { selectSitesWithLocks } from '../redux/selectors/siteSelectors.js';
@@ -24,7 +24,7 @@ const Sites = ({ navigation }) => {
   const sites = useSelector(selectSitesWithLocks);
   const sitesById = useSelector(state => state.snapshot.sitesById);
   const locks = useSelector(selectLocksInService);
-  const { openLocks } = triageLocks(locks, { now });
+  const { openLocks, problemLocks } = triageLocks(locks, { now });
   const isEverythingLocked = locks.length > 0 && locks.every(lock => lock.state === 'locked');
   const addAction = {
     label: 'Add site',
@@ -37,13 +37,19 @@ const Sites = ({ navigation }) => {
   );
 
   const renderSite = ({ item: site }) => {
-    const openCount = site.locks.filter(isOpen).length;
+    const countSiteLocks = candidates => candidates.filter(lock => lock.siteId === site.id).length;
+    const openCount = countSiteLocks(openLocks);
+    const problemCount = countSiteLocks(problemLocks);
     return (
       <ListRow
         icon="map-marker"
         tone={openCount > 0 ? 'unlocked' : 'neutral'}
         title={site.name}
-        subtitle={joinDetails([formatCount(site.locks.length, 'lock'), `${openCount} open`])}
+        subtitle={joinDetails([
+          formatCount(site.locks.length, 'lock'),
+          `${openCount} open`,
+          problemCount > 0 && `${problemCount} to check`,
+        ])}
         onPress={() => navigation.navigate('site', { siteId: site.id })}>
         <Icon name="chevron-right" />
       </ListRow>

@@ -5,8 +5,8 @@ import { refreshRequested, serverDataChanged } from '../reducers/syncReducer.js'
 import { selectUser } from '../selectors/sessionSelectors.js';
 import { getCurrentTime } from './clockActions.js';
 
-// Long enough to cover a weekend away, short enough that a new phone does not replay old news.
-const MAX_AGE_MS = 4 * DAY_MS;
+// Long enough to cover a weekend away, short enough that a new phone does not replay old alerts.
+const ALERT_LIFETIME_MS = 4 * DAY_MS;
 
 const PREFERENCES_BY_TYPE = {
   transferRequested: 'transfers',
@@ -30,7 +30,7 @@ const receiveNotification =
     const { userId, preferences } = selectUser(getState());
     const isRequest = type === 'transferRequested';
     const requestNoticeId = `transfer-${transferId}`;
-    const lifetimeMs = isRequest ? TRANSFER_TIMEOUT_MS : MAX_AGE_MS;
+    const lifetimeMs = transferId ? TRANSFER_TIMEOUT_MS : ALERT_LIFETIME_MS;
     const remainingMs = createdAt + lifetimeMs - dispatch(getCurrentTime());
 
     dispatch(refreshRequested());

@@ -16,6 +16,7 @@ const styles = StyleSheet.create({
   label: { color: colors.text, fontSize: fontSizes.label, fontWeight: 'bold' },
   body: { color: colors.text, fontSize: fontSizes.label },
   caption: { color: colors.secondaryText, fontSize: fontSizes.body },
+  tab: { fontSize: fontSizes.tab, fontWeight: 'bold' },
   centered: { textAlign: 'center' },
 });
 

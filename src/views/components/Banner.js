@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../assets/dimensions.js';
@@ -8,6 +9,8 @@ import WrappingRow from './WrappingRow.js';
 import Panel from './Panel.js';
 import RoundIcon from './RoundIcon.js';
 
+// The notifier wraps this in a gesture handler, inside which React Native's own Pressable gets no
+// presses on iOS.
 const Banner = ({ title, description, icon, tone, actions }) => {
   const insets = useSafeAreaInsets();
   return (
@@ -23,7 +26,7 @@ const Banner = ({ title, description, icon, tone, actions }) => {
         {actions && (
           <WrappingRow>
             {actions.map(action => (
-              <Button key={action.label} {...action} />
+              <Button key={action.label} Pressable={Pressable} {...action} />
             ))}
           </WrappingRow>
         )}

@@ -21,10 +21,20 @@ const VARIANTS = {
   },
 };
 
-const Button = ({ label, icon, variant = 'solid', isMain, isBusy, isDisabled, onPress }) => {
+const Button = ({
+  label,
+  icon,
+  variant = 'solid',
+  isMain,
+  isBusy,
+  isDisabled,
+  onPress,
+  Pressable,
+}) => {
   const { color, ...variantStyle } = VARIANTS[variant];
   return (
     <Touchable
+      Pressable={Pressable}
       aria-label={label}
       aria-busy={isBusy}
       disabled={isBusy || isDisabled}

@@ -28,7 +28,7 @@ const ChoiceField = ({ labelsByValue, value, onChange, ...fieldProps }) => {
 const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
   choice: { flexGrow: 1 },
-  halfWidth: { minWidth: '45%' },
+  halfWidth: { minWidth: '47%' },
 });
 
 export default ChoiceField;

@@ -1,14 +1,17 @@
+import { ActivityIndicator } from 'react-native';
+
+import { colors } from '../../assets/colors.js';
 import { CODE_STATUSES } from '../text/codeText.js';
 import { joinDetails } from '../text/phrases.js';
 import { describeSchedule } from '../text/scheduleText.js';
-import Button from './Button.js';
+import IconButton from './IconButton.js';
 import ListRow from './ListRow.js';
 
 const CodeRow = ({ code, timeZone, isRevoking, onRevoke }) => {
   const { label, warning, icon, tone, isLive } = CODE_STATUSES[code.status];
   const lines = [
     joinDetails([label, warning]),
-    joinDetails(['•'.repeat(code.digitCount), code.assignedUserName]),
+    `${'•'.repeat(code.digitCount)} for ${code.assignedUserName}`,
     describeSchedule(code, timeZone),
   ];
   return (
@@ -18,7 +21,15 @@ const CodeRow = ({ code, timeZone, isRevoking, onRevoke }) => {
       title={code.label}
       subtitle={lines.join('\n')}
       isMuted={tone === 'neutral'}>
-      {isLive && <Button label="Revoke" variant="outline" isBusy={isRevoking} onPress={onRevoke} />}
+      {isRevoking && <ActivityIndicator color={colors.primary} />}
+      {isLive && !isRevoking && (
+        <IconButton
+          label={`Revoke ${code.label}`}
+          icon="delete"
+          color={colors.error}
+          onPress={onRevoke}
+        />
+      )}
     </ListRow>
   );
 };

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { tones } from '../../assets/colors.js';
@@ -22,7 +22,10 @@ const EventPhoto = ({ event, isThumbnail }) => {
     staleTime: TOKEN_CHECK_INTERVAL_MS,
     enabled: Boolean(url),
   });
-  const remoteSource = idToken && { uri: url, headers: { Authorization: `Bearer ${idToken}` } };
+  const remoteSource = useMemo(
+    () => idToken && { uri: url, headers: { Authorization: `Bearer ${idToken}` } },
+    [idToken, url],
+  );
   const source = url ? remoteSource : { uri: event.localPhotoUri };
 
   return (

@@ -22,7 +22,11 @@ const Screen = ({ title, subtitle, action, footer, children }) => {
     <KeyboardAvoidingView behavior={KEYBOARD_BEHAVIOR} style={styles.screen}>
       <Header title={title} subtitle={subtitle} action={action} onBack={onBack} />
       <View style={styles.body}>{children}</View>
-      {footer && <CardStack>{footer}</CardStack>}
+      {footer && (
+        <View style={styles.footer}>
+          <CardStack>{footer}</CardStack>
+        </View>
+      )}
       {!isTab && <View style={{ height: insets.bottom }} />}
     </KeyboardAvoidingView>
   );
@@ -31,6 +35,7 @@ const Screen = ({ title, subtitle, action, footer, children }) => {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
+  footer: { borderTopWidth: 1, borderTopColor: colors.divider },
 });
 
 export default Screen;

@@ -1,7 +1,7 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable as NativePressable, StyleSheet } from 'react-native';
 
 /** A button that dims while it is pressed. */
-const Touchable = ({ style, ...pressableProps }) => (
+const Touchable = ({ Pressable = NativePressable, style, ...pressableProps }) => (
   <Pressable
     role="button"
     style={({ pressed }) => [style, pressed && styles.pressed]}

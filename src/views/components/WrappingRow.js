@@ -12,7 +12,7 @@ const WrappingRow = ({ children }) => (
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
-  cell: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  cell: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
 });
 
 export default WrappingRow;

@@ -3,9 +3,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
 import { colors } from '../../assets/colors.js';
-import { fontSizes } from '../../assets/dimensions.js';
 import { selectIsManager } from '../../redux/selectors/sessionSelectors.js';
 import { selectSites } from '../../redux/selectors/siteSelectors.js';
+import AppText from '../components/AppText.js';
 import Icon from '../components/Icon.js';
 import Events from '../Events.js';
 import Locks from '../Locks.js';
@@ -24,6 +24,11 @@ const createTab = (name, component, title, icon) => ({
     title,
     tabBarAccessibilityLabel: title,
     tabBarIcon: ({ color }) => <Icon name={icon} color={color} />,
+    tabBarLabel: ({ color }) => (
+      <AppText variant="tab" color={color} allowFontScaling={false}>
+        {title}
+      </AppText>
+    ),
   },
 });
 
@@ -46,9 +51,7 @@ const MainTabs = () => {
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
-        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.secondaryText,
-        tabBarLabelStyle: { fontSize: fontSizes.tab, fontWeight: 'bold' },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}>
       {(isManager ? MANAGER_TABS : WORKER_TABS).map(tab => (

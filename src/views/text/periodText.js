@@ -14,10 +14,14 @@ const describePeriodStart = ({ action, accessMethod, reason, userName, counterpa
   return accessMethod === 'keypad' ? 'Opened with a code' : 'Unlocked';
 };
 
-const describePeriodEnd = ({ action, accessMethod, reason, userName, counterpartName }) => {
+const describePeriodEnd = (endEvent, holderUserId) => {
+  const { action, accessMethod, reason, userId, userName, counterpartName } = endEvent;
+  if (accessMethod === 'manual') {
+    return 'Closed by hand';
+  }
   switch (action) {
     case 'lock':
-      return accessMethod === 'manual' ? 'Closed by hand' : `Locked by ${userName}`;
+      return userId === holderUserId ? 'Locked' : `Locked by ${userName}`;
     case 'transferAccepted':
       return `Handed to ${userName}`;
     case 'holderReassigned':
@@ -32,11 +36,11 @@ const describePeriodEnd = ({ action, accessMethod, reason, userName, counterpart
 };
 
 /** Two lines: when and how a holder's period began, and when and how it ended. */
-const describePeriod = ({ startEvent, endEvent }) => {
+const describePeriod = ({ userId, startEvent, endEvent }) => {
   const formatLine = (event, description) =>
     joinDetails([formatNearbyTime(event.at, event.timeZone, startEvent.at), description]);
   const endLine = endEvent
-    ? formatLine(endEvent, describePeriodEnd(endEvent))
+    ? formatLine(endEvent, describePeriodEnd(endEvent, userId))
     : 'Still responsible';
   return `${formatLine(startEvent, describePeriodStart(startEvent))}\n${endLine}`;
 };

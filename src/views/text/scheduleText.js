@@ -1,4 +1,4 @@
-import moment from 'moment';
+import moment from 'moment-timezone';
 
 import { formatDateTime, formatTimeOfDay } from './timeText.js';
 
@@ -46,9 +46,8 @@ const describeSchedule = (schedule, timeZone) => {
   if (schedule.type === 'recurring') {
     return describeRecurringSchedule(schedule);
   }
-  const [start, end] = [schedule.startsAt, schedule.endsAt].map(time =>
-    formatDateTime(time, timeZone),
-  );
+  const start = moment.tz(schedule.startsAt, timeZone).format('MMM D, h:mm A z');
+  const end = formatDateTime(schedule.endsAt, timeZone);
   return `${start} to ${end}${schedule.type === 'geofenced' ? ', on site only' : ''}`;
 };
 
