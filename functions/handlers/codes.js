@@ -12,6 +12,7 @@ import {
   readQuery,
   requireDocument,
 } from '../store/documents.js';
+import { getEffectiveUntil } from '../store/grants.js';
 import { getLiveCodes, updateLockConfig } from '../store/lockConfig.js';
 import { readLockKey } from '../store/lockKeys.js';
 import { requireLock, requireLockInService } from '../store/locks.js';
@@ -86,7 +87,7 @@ const createCode = async (
   const { digits, codeHash } = await generateUnusedCode(context, lockId, digitCount);
   const { type, startsAt = null, endsAt = null } = schedule;
   const addedConfigVersion = updateLockConfig(context, lock, {
-    addedCodes: [{ codeId, codeHash, startsAt, endsAt }],
+    addedCodes: [{ codeId, codeHash, startsAt, endsAt, assignedUserId: assignee.userId }],
   });
   transaction.create(ref, {
     lockId,
@@ -96,6 +97,7 @@ const createCode = async (
     type,
     startsAt,
     endsAt,
+    effectiveUntil: getEffectiveUntil(schedule),
     assignedUserId: assignee.userId,
     createdBy: caller.uid,
     createdAt: now,

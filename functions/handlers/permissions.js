@@ -11,20 +11,27 @@ import { presentPermission } from '../responses.js';
 import { applyPermissionChange } from '../store/accessLoss.js';
 import { runTransaction } from '../store/context.js';
 import { deriveId, readDocumentMap, readDocuments, requireDocument } from '../store/documents.js';
-import { queryLockPermissions, queryUserPermissions, readPermissions } from '../store/grants.js';
+import {
+  getEffectiveUntil,
+  queryLockPermissions,
+  queryUserPermissions,
+  readPermissions,
+} from '../store/grants.js';
 import { isInService } from '../store/locks.js';
 import { isActiveMembership, readMembership } from '../store/memberships.js';
 
 // Each lock id of each permission is an index entry, and a commit may hold only 10 MiB.
 const MAX_LOCK_IDS_PER_COMMIT = 10_000;
 
-const EMPTY_SCHEDULE = {
+const getScheduleFields = schedule => ({
   weekdays: null,
   startTime: null,
   endTime: null,
   startsAt: null,
   endsAt: null,
-};
+  ...schedule,
+  effectiveUntil: getEffectiveUntil(schedule),
+});
 
 const checkLocksInService = async (context, lockIds) => {
   const locks = await readDocuments(context, context.organization.locks, lockIds);
@@ -59,8 +66,7 @@ const createMissingPermissions = async (context, { requestId, userIds, lockIds, 
     transaction.create(organization.permissions.doc(getId(userId)), {
       userId,
       lockIds,
-      ...EMPTY_SCHEDULE,
-      ...schedule,
+      ...getScheduleFields(schedule),
       createdBy: caller.uid,
       createdAt: now,
       revokedAt: null,
@@ -70,10 +76,8 @@ const createMissingPermissions = async (context, { requestId, userIds, lockIds, 
 
 /** A very large request takes several commits. If one fails, a retry adds only what is missing. */
 const createPermissions = async (context, input) => {
-  await Promise.all([
-    checkLocksInService(context, input.lockIds),
-    checkActiveMembers(context, input.userIds),
-  ]);
+  await checkLocksInService(context, input.lockIds);
+  await checkActiveMembers(context, input.userIds);
   const usersPerCommit = Math.floor(MAX_LOCK_IDS_PER_COMMIT / input.lockIds.length);
   for (const userIds of chunk(input.userIds, usersPerCommit)) {
     await runTransaction(context, scope => createMissingPermissions(scope, { ...input, userIds }));
@@ -88,7 +92,7 @@ const updatePermission = async (context, { permissionId, lockIds, schedule }) =>
   }
   await checkLocksInService(context, lockIds);
   const member = await readMembership(context, permission.userId);
-  const fields = { lockIds, ...EMPTY_SCHEDULE, ...schedule };
+  const fields = { lockIds, ...getScheduleFields(schedule) };
   await applyPermissionChange(context, member, permission, { ...permission, ...fields });
   context.transaction.update(ref, fields);
 };

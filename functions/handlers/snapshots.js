@@ -7,7 +7,7 @@ import { issueCredential } from '../protocol/credential.js';
 import { presentLock, presentPermission, presentSite, presentTransfer } from '../responses.js';
 import { readDocument, readDocuments, readQuery } from '../store/documents.js';
 import { readAssignedCodes, readGrantedLocks, readRecentPermissions } from '../store/grants.js';
-import { encryptPendingConfig, hasPendingRevocation } from '../store/lockConfig.js';
+import { encryptPendingConfig, getLiveCodes, hasPendingRevocation } from '../store/lockConfig.js';
 import { readLockKeys } from '../store/lockKeys.js';
 import { isInService, queryPairedLocks, readHeldLocks } from '../store/locks.js';
 import { querySites } from '../store/sites.js';
@@ -23,12 +23,13 @@ const readManagerScope = async context => {
   return { locks, sites };
 };
 
-const readWorkerScope = async (context, permissions, codes) => {
+const readWorkerScope = async (context, permissions) => {
   const { caller, organization } = context;
-  const [grantedLocks, heldLocks] = await Promise.all([
-    readGrantedLocks(context, permissions, codes),
+  const [codes, heldLocks] = await Promise.all([
+    readAssignedCodes(context, caller.uid),
     readHeldLocks(context, caller.uid),
   ]);
+  const grantedLocks = await readGrantedLocks(context, permissions, codes);
   const locks = unionBy(grantedLocks, heldLocks, 'id').filter(isInService);
   const siteIds = locks.map(({ siteId }) => siteId);
   return { locks, sites: await readDocuments(context, organization.sites, siteIds) };
@@ -61,20 +62,18 @@ const issueLockCredential = ({ membership, now }, { lock, lockKey, site, permiss
  */
 const getSnapshot = async context => {
   const { caller, membership, now, organization } = context;
-  const [{ name: organizationName }, permissions, codes, transfers] = await Promise.all([
+  const [{ name: organizationName }, permissions, transfers] = await Promise.all([
     readDocument(context, organization.ref),
     readRecentPermissions(context, caller.uid),
-    readAssignedCodes(context, caller.uid),
     readUserTransfers(context, caller.uid),
   ]);
   const { locks, sites } =
     membership.role === 'manager'
       ? await readManagerScope(context)
-      : await readWorkerScope(context, permissions, codes);
+      : await readWorkerScope(context, permissions);
   const lockIds = locks.map(({ id }) => id);
   const lockKeys = await readLockKeys(context, lockIds);
   const sitesById = new Map(sites.map(site => [site.id, site]));
-  const codeLockIds = new Set(codes.map(({ lockId }) => lockId));
 
   const getCredential = lock =>
     issueLockCredential(context, {
@@ -94,7 +93,7 @@ const getSnapshot = async context => {
       ...presentLock(lock),
       pendingConfig: encryptPendingConfig(lock, lockKeys.get(lock.id), now),
       hasPendingRevocation: hasPendingRevocation(lock, now),
-      hasAssignedCode: codeLockIds.has(lock.id),
+      hasAssignedCode: getLiveCodes(lock, now).some(code => code.assignedUserId === caller.uid),
     })),
     permissions: permissions.map(presentPermission),
     credentials: Object.fromEntries(locks.map(lock => [lock.id, getCredential(lock)])),

@@ -16,8 +16,10 @@ const hadAccessAt = async (context, lockId, { userId, at }) => {
     readQuery(context, context.organization.permissions.where('userId', '==', userId)),
   ]);
   const wasManager = membership?.role === 'manager' && membership.roleAssignedAt <= at;
-  const wasInEffect = ({ lockIds, createdAt, revokedAt }) =>
-    lockIds.includes(lockId) && createdAt <= at && (revokedAt === null || at < revokedAt);
+  const wasInEffect = ({ lockIds, createdAt, effectiveUntil, revokedAt }) =>
+    lockIds.includes(lockId) &&
+    createdAt <= at &&
+    at < Math.min(effectiveUntil, revokedAt ?? Infinity);
   return wasManager || permissions.some(wasInEffect);
 };
 

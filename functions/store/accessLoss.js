@@ -26,16 +26,19 @@ const cancelUnacceptableTransfers = (context, transfers, { userId, role, permiss
 
 /** Applies the edit of `permission` to `replacement`, which is null for a revocation. */
 const applyPermissionChange = async (context, { userId, role }, permission, replacement) => {
-  const [storedPermissions, transfers] = await Promise.all([
+  const [recentPermissions, transfers] = await Promise.all([
     readRecentPermissions(context, userId),
     readUserTransfers(context, userId),
   ]);
-  const permissions = storedPermissions
+  const permissions = recentPermissions
     .filter(({ id }) => id !== permission.id)
     .concat(replacement ?? [])
     .filter(remaining => !hasScheduleEnded(remaining, context.now));
   const keptLockIds = permissions.flatMap(({ lockIds }) => lockIds);
-  const lostLockIds = role === 'manager' ? [] : difference(permission.lockIds, keptLockIds);
+  // No valid credential rests on a manager's permission, or on one that ended over 24 hours ago.
+  const hasCredentials =
+    role !== 'manager' && recentPermissions.some(({ id }) => id === permission.id);
+  const lostLockIds = hasCredentials ? difference(permission.lockIds, keptLockIds) : [];
 
   for (const lock of await readDocuments(context, context.organization.locks, lostLockIds)) {
     revokeOnLock(context, lock, { userIds: [userId] });

@@ -3,27 +3,27 @@
  * and, where they apply, `caller`, `membership`, `organization` and `transaction`.
  */
 
+const ORGANIZATION_COLLECTIONS = [
+  'codes',
+  'events',
+  'evidence',
+  'lockKeys',
+  'locks',
+  'mailQuotas',
+  'memberships',
+  'permissions',
+  'revocations',
+  'sites',
+  'transfers',
+];
+
 const createContext = services => ({ ...services, now: services.clock.getNow() });
 
 /** Adds the collections of `orgId`. An id looked up in them cannot reach another organization. */
 const scopeToOrganization = (context, orgId) => {
   const ref = context.firestore.collection('organizations').doc(orgId);
-  const organization = {
-    id: orgId,
-    ref,
-    codes: ref.collection('codes'),
-    events: ref.collection('events'),
-    evidence: ref.collection('evidence'),
-    lockKeys: ref.collection('lockKeys'),
-    locks: ref.collection('locks'),
-    mailQuotas: ref.collection('mailQuotas'),
-    memberships: ref.collection('memberships'),
-    permissions: ref.collection('permissions'),
-    revocations: ref.collection('revocations'),
-    sites: ref.collection('sites'),
-    transfers: ref.collection('transfers'),
-  };
-  return { ...context, organization };
+  const collections = ORGANIZATION_COLLECTIONS.map(name => [name, ref.collection(name)]);
+  return { ...context, organization: { id: orgId, ref, ...Object.fromEntries(collections) } };
 };
 
 /** Calls `operation` with a context that has a `transaction`. It must read before it writes. */
@@ -33,4 +33,10 @@ const runTransaction = (context, operation, options) =>
 /** A context for reads that need no isolation. They lock nothing and may follow a write. */
 const omitTransaction = context => ({ ...context, transaction: null });
 
-export { createContext, omitTransaction, runTransaction, scopeToOrganization };
+export {
+  createContext,
+  omitTransaction,
+  ORGANIZATION_COLLECTIONS,
+  runTransaction,
+  scopeToOrganization,
+};

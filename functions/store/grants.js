@@ -1,14 +1,12 @@
-import { Filter } from 'firebase-admin/firestore';
-
 import { OFFLINE_ACCESS_MS } from '../domain/limits.js';
 import { readDocuments, readQuery } from './documents.js';
 
-// A grant is a permission or a keypad code. Both have `endsAt` and `revokedAt`.
+// A grant is a permission or a keypad code. Both have `effectiveUntil` and `revokedAt`.
+
+/** `endsAt` as a number even for a schedule without an end, so that one range query finds both. */
+const getEffectiveUntil = ({ endsAt }) => endsAt ?? Number.MAX_SAFE_INTEGER;
 
 const queryUnrevoked = grants => grants.where('revokedAt', '==', null);
-
-const filterEndingAfter = (query, time) =>
-  query.where(Filter.or(Filter.where('endsAt', '==', null), Filter.where('endsAt', '>', time)));
 
 const queryUserPermissions = ({ organization }, userId) =>
   queryUnrevoked(organization.permissions).where('userId', '==', userId);
@@ -26,13 +24,17 @@ const readPermissions = async (context, query) => {
 const readRecentPermissions = (context, userId) =>
   readPermissions(
     context,
-    filterEndingAfter(queryUserPermissions(context, userId), context.now - OFFLINE_ACCESS_MS),
+    queryUserPermissions(context, userId).where(
+      'effectiveUntil',
+      '>',
+      context.now - OFFLINE_ACCESS_MS,
+    ),
   );
 
 /** The codes assigned to `userId` that are neither revoked nor ended. */
 const readAssignedCodes = (context, userId) => {
   const query = queryUnrevoked(context.organization.codes).where('assignedUserId', '==', userId);
-  return readQuery(context, filterEndingAfter(query, context.now));
+  return readQuery(context, query.where('effectiveUntil', '>', context.now));
 };
 
 const readGrantedLocks = (context, permissions, codes) =>
@@ -42,6 +44,7 @@ const readGrantedLocks = (context, permissions, codes) =>
   ]);
 
 export {
+  getEffectiveUntil,
   queryLockPermissions,
   queryUserPermissions,
   readAssignedCodes,

@@ -43,10 +43,7 @@ const encryptPendingConfig = (lock, lockKey, now) => {
     configVersion: lock.configVersion,
     issuedAt: now,
     codes: getLiveCodes(lock, now),
-    revocations: getLiveRevocations(lock, now).map(({ userId, configVersion }) => ({
-      userId,
-      configVersion,
-    })),
+    revocations: getLiveRevocations(lock, now),
   });
 };
 
