@@ -32,10 +32,12 @@ const startPreviewServer = async (simulation, port) => {
 
   const server = createServer(app);
   const socketServer = new WebSocketServer({ server });
+  // Expo's runtime opens sockets to other paths, expecting Metro. They stay open and unused.
   socketServer.on('connection', (socket, request) => {
+    socket.on('error', () => socket.terminate());
     if (request.url === '/clock') {
       serveClock(simulation.clock, socket);
-    } else {
+    } else if (request.url === '/radio') {
       serveRadio(simulation.radio, socket);
     }
   });

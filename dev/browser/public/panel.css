@@ -6,8 +6,8 @@ body {
   background: #e9e6e2;
   color: #1c1917;
   font:
-    14px/1.35 system-ui,
-    Roboto,
+    14px/1.35 Roboto,
+    system-ui,
     sans-serif;
 }
 h1,
