@@ -100,6 +100,18 @@ test('a photo of an app that was terminated joins the unlock that another phone 
   ]);
 });
 
+test("a removed member's photo still joins an unlock that the lock did not confirm", async () => {
+  await manager.callFunction('removeMember', { userId: alice.userId });
+  const results = await alice.uploadItems({ ...unlock, outcome: 'failed', record: null });
+  await uploadPhoto(alice, jpegBase64);
+  await manager.uploadItems(toRelayedItem(unlock));
+
+  expect(results).toMatchObject([{ status: 'stored' }]);
+  expect(await manager.listEvents()).toMatchObject([
+    { result: 'success', photoUrl: expect.any(String) },
+  ]);
+});
+
 test('a relayed unlock of a lock that requires a photo shows the photo as missing', async () => {
   await organization.saveLock(lock.lockId, { photoRequired: true });
   await manager.uploadItems(toRelayedItem(unlock));

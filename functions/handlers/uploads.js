@@ -34,6 +34,16 @@ const reviewRecordItem = ({ membership }, item, lockKey) => {
   return { result: STORED, lockId: item.lockId, record, attempt };
 };
 
+const reviewFormerMemberAttempt = attempt => {
+  const { lockId, outcome, hasPhoto } = attempt;
+  // The lock may have opened without confirming it, and a refusal would discard that unlock's photo.
+  if (hasPhoto && outcome !== 'denied') {
+    return { result: STORED, lockId, attempt: { ...attempt, outcome: 'unconfirmed' } };
+  }
+  const denial = { ...attempt, outcome: 'denied', reason: 'notMember', hasPhoto: false };
+  return { result: REFUSED, lockId, attempt: denial };
+};
+
 /** An item without a record is only the phone's statement, which needs an active membership. */
 const reviewStatementItem = ({ membership, now }, item) => {
   const { lockId, type } = item;
@@ -43,11 +53,9 @@ const reviewStatementItem = ({ membership, now }, item) => {
       ? { result: STORED, lockId, attempt: statement }
       : { result: STORED, lockId, sighting: statement };
   }
-  if (membership && type === 'attempt') {
-    const attempt = { ...statement, outcome: 'denied', reason: 'notMember', hasPhoto: false };
-    return { result: REFUSED, lockId, attempt };
-  }
-  return { result: REFUSED };
+  return membership && type === 'attempt'
+    ? reviewFormerMemberAttempt(statement)
+    : { result: REFUSED };
 };
 
 /** The `result` for `item`, with the `record`, `attempt` or `sighting` to store for `lockId`. */
