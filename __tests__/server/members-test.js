@@ -80,6 +80,20 @@ test.each([
   expect(await toolBox.readPendingConfig()).toMatchObject({ revocations });
 });
 
+test('alerts follow promotion, demotion and removal', async () => {
+  const dana = await organization.addMember('Dana', 'manager');
+  const erik = await organization.addMember('Erik', 'manager');
+  await manager.callFunction('changeMemberRole', { userId: alice.userId, role: 'manager' });
+  await demoteMember(manager, dana);
+  await removeMember(erik);
+  await manager.uploadItems(lock.recordEntry('keypadLockout'));
+
+  const alerts = await Promise.all(
+    [manager, alice, dana, erik].map(user => user.listNotifications('keypadLockout')),
+  );
+  expect(alerts.map(({ length }) => length)).toEqual([1, 1, 0, 0]);
+});
+
 describe('the last manager', () => {
   test.each([
     ['be demoted', () => demoteMember(manager, manager)],

@@ -10,8 +10,9 @@ import { endMembership } from '../store/memberRemoval.js';
 import {
   isActiveMembership,
   queryTeam,
-  readManagers,
+  readManagerIds,
   requireActiveMembership,
+  updateMembership,
 } from '../store/memberships.js';
 
 const listMembers = async context => {
@@ -25,13 +26,12 @@ const changeMemberRole = async (context, { userId, role }) => {
     return;
   }
   if (member.role === 'manager') {
-    if ((await readManagers(context)).length === 1) {
+    if ((await readManagerIds(context)).length === 1) {
       throw new Refusal('lastManager');
     }
     await applyDemotion(context, userId, role);
   }
-  const ref = context.organization.memberships.doc(userId);
-  context.transaction.update(ref, { role, roleAssignedAt: context.now });
+  updateMembership(context, member, { role, roleAssignedAt: context.now });
 };
 
 /** Succeeds for a membership that has already ended, so that a retry is not refused. */

@@ -1,6 +1,5 @@
 import groupBy from 'lodash-es/groupBy.js';
 import orderBy from 'lodash-es/orderBy.js';
-import unionBy from 'lodash-es/unionBy.js';
 
 import { hasScheduledAccess } from '../domain/access.js';
 import { Refusal } from '../refusal.js';
@@ -8,7 +7,7 @@ import { readDocuments, readQuery } from './documents.js';
 import { formatSiteDate, getHolderOrder, queryEvents } from './events.js';
 import { queryLockPermissions, readRecentPermissions } from './grants.js';
 import { updateLock } from './locks.js';
-import { isActiveMembership, readActiveMembership, readManagers } from './memberships.js';
+import { isActiveMembership, readActiveMembership, readManagerIds } from './memberships.js';
 
 // A handover changes the holder of an open lock: an accepted transfer or a reassignment.
 
@@ -38,16 +37,16 @@ const readActiveUserIds = async (context, site) => {
 /** The members other than its holder who may open `lock` now, those active today first. */
 const readRecipients = async (context, lock, site) => {
   const { now, organization } = context;
-  const [lockPermissions, managers, activeUserIds] = await Promise.all([
+  const [lockPermissions, managerIds, activeUserIds] = await Promise.all([
     readQuery(context, queryLockPermissions(context, lock.id)),
-    readManagers(context),
+    readManagerIds(context),
     readActiveUserIds(context, site),
   ]);
   const permittedUserIds = Object.entries(groupBy(lockPermissions, 'userId'))
     .filter(([, permissions]) => hasScheduledAccess({ permissions, lockId: lock.id, site, now }))
     .map(([userId]) => userId);
-  const permittedMembers = await readDocuments(context, organization.memberships, permittedUserIds);
-  const recipients = unionBy(managers, permittedMembers, 'userId')
+  const userIds = [...managerIds, ...permittedUserIds];
+  const recipients = (await readDocuments(context, organization.memberships, userIds))
     .filter(member => isActiveMembership(member) && member.userId !== lock.holderUserId)
     .map(({ userId, displayName, role }) => ({
       userId,

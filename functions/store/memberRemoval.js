@@ -3,18 +3,18 @@ import { Refusal } from '../refusal.js';
 import { countDocuments, readQuery } from './documents.js';
 import { queryUserPermissions, readAssignedCodes, readGrantedLocks } from './grants.js';
 import { queryPairedLocks, queryUnretiredLocks, readHeldLocks } from './locks.js';
-import { queryActiveMembers, readManagers } from './memberships.js';
+import { queryActiveMembers, readManagerIds, updateMembership } from './memberships.js';
 import { sendPush } from './push.js';
 import { revokeOnLock } from './revocations.js';
 import { cancelTransfer, readUserTransfers } from './transfers.js';
 
 /**
- * The managers who remain once `userId` leaves. Refuses if there is none while the organization
- * still has other members or locks.
+ * The ids of the managers who remain once `userId` leaves. Refuses if there is none while the
+ * organization still has other members or locks.
  */
 const requireRemainingManagers = async (context, userId) => {
-  const managers = (await readManagers(context)).filter(manager => manager.userId !== userId);
-  if (managers.length === 0) {
+  const managerIds = (await readManagerIds(context)).filter(managerId => managerId !== userId);
+  if (managerIds.length === 0) {
     const [memberCount, lockCount] = await Promise.all([
       countDocuments(context, queryActiveMembers(context)),
       countDocuments(context, queryUnretiredLocks(context)),
@@ -23,13 +23,14 @@ const requireRemainingManagers = async (context, userId) => {
       throw new Refusal('lastManager');
     }
   }
-  return managers;
+  return managerIds;
 };
 
 /** Ends an active membership with all its access. A lock that the member holds stays theirs. */
-const endMembership = async (context, { userId, role }) => {
+const endMembership = async (context, membership) => {
+  const { userId, role } = membership;
   const { now, organization, transaction } = context;
-  const [managers, permissions, codes, transfers, heldLocks] = await Promise.all([
+  const [managerIds, permissions, codes, transfers, heldLocks] = await Promise.all([
     requireRemainingManagers(context, userId),
     readQuery(context, queryUserPermissions(context, userId)),
     readAssignedCodes(context, userId),
@@ -42,16 +43,13 @@ const endMembership = async (context, { userId, role }) => {
       : await readGrantedLocks(context, permissions, codes);
 
   // Nobody may join an organization that has no manager left.
-  if (managers.length === 0) {
+  if (managerIds.length === 0) {
     const inviteQuery = organization.memberships.where('status', '==', 'invited');
     for (const invite of await readQuery(context, inviteQuery)) {
       transaction.delete(organization.memberships.doc(invite.id));
     }
   }
-  transaction.update(organization.memberships.doc(userId), {
-    status: 'removed',
-    invitedEmail: null,
-  });
+  updateMembership(context, membership, { status: 'removed', invitedEmail: null });
   for (const { id } of permissions) {
     transaction.update(organization.permissions.doc(id), { revokedAt: now });
   }
@@ -62,7 +60,6 @@ const endMembership = async (context, { userId, role }) => {
   for (const transfer of transfers) {
     cancelTransfer(context, transfer, 'memberRemoved');
   }
-  const managerIds = managers.map(manager => manager.userId);
   for (const lock of heldLocks) {
     sendPush(context, managerIds, describeRemovedHolder(lock));
   }

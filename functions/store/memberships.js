@@ -1,3 +1,5 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
 import { Refusal } from '../refusal.js';
 import { readDocument, readQuery } from './documents.js';
 
@@ -28,8 +30,32 @@ const queryTeam = ({ organization }) =>
 const queryActiveMembers = ({ organization }) =>
   organization.memberships.where('status', '==', 'active');
 
-const readManagers = context =>
-  readQuery(context, queryActiveMembers(context).where('role', '==', 'manager'));
+/** The organization's document lists its managers, so that notifying them all takes one read. */
+const readManagerIds = async context => {
+  const { managerIds } = await readDocument(context, context.organization.ref);
+  return managerIds;
+};
+
+const addManagerId = ({ organization, transaction }, userId) => {
+  transaction.update(organization.ref, { managerIds: FieldValue.arrayUnion(userId) });
+};
+
+const removeManagerId = ({ organization, transaction }, userId) => {
+  transaction.update(organization.ref, { managerIds: FieldValue.arrayRemove(userId) });
+};
+
+const isActiveManager = membership =>
+  isActiveMembership(membership) && membership.role === 'manager';
+
+/** Changes the role or status of `membership`, and the organization's `managerIds` with it. */
+const updateMembership = (context, membership, fields) => {
+  context.transaction.update(context.organization.memberships.doc(membership.id), fields);
+  if (isActiveManager({ ...membership, ...fields })) {
+    addManagerId(context, membership.userId);
+  } else if (isActiveManager(membership)) {
+    removeManagerId(context, membership.userId);
+  }
+};
 
 /** The active memberships of `userId` in every organization. */
 const readUserMemberships = (context, userId) =>
@@ -53,6 +79,9 @@ const addCallerMembership = (context, { role, displayName, email }) => {
     roleAssignedAt: now,
     status: 'active',
   });
+  if (role === 'manager') {
+    addManagerId(context, caller.uid);
+  }
 };
 
 export {
@@ -61,8 +90,9 @@ export {
   queryActiveMembers,
   queryTeam,
   readActiveMembership,
-  readManagers,
+  readManagerIds,
   readMembership,
   readUserMemberships,
   requireActiveMembership,
+  updateMembership,
 };

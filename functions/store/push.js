@@ -2,7 +2,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 
 import { DAY_MS } from '../domain/limits.js';
 import { omitTransaction } from './context.js';
-import { readManagers } from './memberships.js';
+import { readManagerIds } from './memberships.js';
 import { getProfileRef } from './profiles.js';
 
 const NOTIFICATION_TTL_MS = 30 * DAY_MS;
@@ -29,8 +29,7 @@ const notifyManagers = async (context, notifications) => {
   if (notifications.length === 0) {
     return;
   }
-  const managers = await readManagers(omitTransaction(context));
-  const managerIds = managers.map(({ userId }) => userId);
+  const managerIds = await readManagerIds(omitTransaction(context));
   for (const notification of notifications) {
     sendPush(context, managerIds, notification);
   }
