@@ -131,6 +131,14 @@ describe('a failed connection', () => {
     expect((await runUnlock()).error.reason).toBe('connectionLost');
   });
 
+  test('leaves the outcome unknown if disconnectAll precedes the acknowledgment', async () => {
+    const fixture = await setUpConnectedLock({ linkModel: TYPICAL_LINK_MODEL });
+    setTimeout(fixture.transport.disconnectAll, TYPICAL_LINK_MODEL.connectionIntervalMs + 1);
+
+    expect((await fixture.runUnlock()).error.reason).toBe('connectionLost');
+    expect(fixture.lock.getState().state).toBe('unlocked');
+  });
+
   test('leaves the outcome unknown if Bluetooth is turned off after the command', async () => {
     const { lock, manager, runUnlock } = await setUpConnectedLock();
     lock.setResponseDelay(2_000);

@@ -26,10 +26,14 @@ const reconnectForResend = async ({ delivery }, failedConnection, getConnection)
     return null;
   }
   // The write was never acknowledged. An unchanged state shows that it moved nothing.
-  const connection = await getConnection().catch(() => null);
-  const isStateUnchanged =
-    connection && getStateSequenceNumber(connection) === getStateSequenceNumber(failedConnection);
-  return isStateUnchanged ? connection : null;
+  try {
+    const connection = await getConnection();
+    const isStateUnchanged =
+      getStateSequenceNumber(connection) === getStateSequenceNumber(failedConnection);
+    return isStateUnchanged ? connection : null;
+  } catch {
+    return null;
+  }
 };
 
 const sendWithOneRetry = async (command, getConnection) => {
