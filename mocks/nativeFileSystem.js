@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { EVENT_EMITTER_METHODS, createNativeError } from './nativePlatform.js';
 
 /** The native module of react-native-fs on `rootDirectory`, as strict as the stricter platform. */
@@ -20,6 +20,7 @@ const createNativeFileSystem = rootDirectory => ({
     }
     await rename(sourcePath, targetPath);
   },
+  readDir: async path => (await readdir(path)).map(name => ({ name })),
   readFile: path => readFile(path, 'base64'),
   writeFile: (path, base64) => writeFile(path, base64, 'base64'),
   unlink: async path => {

@@ -66,3 +66,13 @@ test('does not report other read errors as fileMissing', async () => {
 test('deletes a missing file without an error', async () => {
   await expect(files.deleteFile(PHOTO_NAME)).resolves.toBeUndefined();
 });
+
+test('lists a file under the name that it was imported with', async () => {
+  await importPhoto('first');
+
+  await expect(files.listFileNames('photos')).resolves.toEqual([PHOTO_NAME]);
+});
+
+test('lists no files for a directory that does not exist', async () => {
+  await expect(files.listFileNames('photos')).resolves.toEqual([]);
+});

@@ -4,6 +4,7 @@ import {
   exists,
   mkdir,
   moveFile,
+  readdir,
   readFile,
   unlink,
   writeFile,
@@ -45,6 +46,12 @@ const getUri = name => `file://${resolvePath(name)}`;
 
 const deleteFile = name => deletePath(resolvePath(name));
 
+const listFileNames = async directory => {
+  const path = resolvePath(directory);
+  const baseNames = (await exists(path)) ? await readdir(path) : [];
+  return baseNames.map(baseName => `${directory}/${baseName}`);
+};
+
 /**
  * Writes `text` to the cache and returns its URI. Each export deletes the previous one, not its
  * own file: the receiving app may read that after the share sheet has closed.
@@ -57,6 +64,6 @@ const writeExportFile = async (fileName, text) => {
   return encodeURI(`file://${path}`);
 };
 
-const files = { importFile, readBase64, getUri, deleteFile };
+const files = { importFile, readBase64, getUri, deleteFile, listFileNames };
 
 export { files, writeExportFile };

@@ -12,4 +12,4 @@ const loadValuesByPrefix = async (keyValueStore, prefix) => {
 const removeByPrefix = async (keyValueStore, prefix) =>
   keyValueStore.removeMany(await listKeys(keyValueStore, prefix));
 
-export { loadValuesByPrefix, removeByPrefix };
+export { listKeys, loadValuesByPrefix, removeByPrefix };

@@ -1,8 +1,10 @@
 import sortBy from 'lodash-es/sortBy.js';
 
-import { loadValuesByPrefix } from './keyPrefixes.js';
+import { listKeys, loadValuesByPrefix } from './keyPrefixes.js';
 
-const getPrefix = userId => `queue/${userId}/`;
+const PREFIX = 'queue/';
+
+const getPrefix = userId => `${PREFIX}${userId}/`;
 
 // One key per item keeps the cost of an append independent of the queue's length.
 const getKey = (userId, item) => `${getPrefix(userId)}${item.payload.id}`;
@@ -18,4 +20,8 @@ const saveQueueItems = (keyValueStore, userId, items) =>
 const removeQueueItems = (keyValueStore, userId, items) =>
   keyValueStore.removeMany(items.map(item => getKey(userId, item)));
 
-export { loadQueueItems, removeQueueItems, saveQueueItems };
+/** The payload ids in every user's queue. */
+const listQueuedIds = async keyValueStore =>
+  (await listKeys(keyValueStore, PREFIX)).map(key => key.split('/').at(-1));
+
+export { listQueuedIds, loadQueueItems, removeQueueItems, saveQueueItems };

@@ -1,5 +1,10 @@
-import { getPhotoUri, removePhoto } from '../../storage/photoStorage.js';
-import { loadQueueItems, removeQueueItems, saveQueueItems } from '../../storage/queueStorage.js';
+import { getPhotoUri, removePhoto, removePhotosExcept } from '../../storage/photoStorage.js';
+import {
+  listQueuedIds,
+  loadQueueItems,
+  removeQueueItems,
+  saveQueueItems,
+} from '../../storage/queueStorage.js';
 import { indexesReserved, queueChanged } from '../reducers/queueReducer.js';
 import { selectOrgId, selectUserId } from '../selectors/sessionSelectors.js';
 
@@ -79,9 +84,19 @@ const deleteQueueItems =
     await Promise.all(itemsWithPhoto.map(({ payload }) => removePhoto(files, payload.id)));
   };
 
+/**
+ * Deletes the photos that a termination or a full disk left without a queue item. An attempt stores
+ * its photo before its item, so this runs only while no session is open.
+ */
+const deleteOrphanedPhotos =
+  () =>
+  async (_dispatch, _getState, { files, keyValueStore }) =>
+    removePhotosExcept(files, await listQueuedIds(keyValueStore));
+
 export {
   addQueueItems,
   createQueueItems,
+  deleteOrphanedPhotos,
   deleteQueueItems,
   isAttempt,
   isRejected,

@@ -8,7 +8,8 @@ import {
 } from '../../storage/sessionStorage.js';
 import { sessionClosed, sessionOpened } from '../reducers/sessionReducer.js';
 import { selectUserId } from '../selectors/sessionSelectors.js';
-import { loadQueueSummary } from './queueActions.js';
+import { runInBackground } from './errorActions.js';
+import { deleteOrphanedPhotos, loadQueueSummary } from './queueActions.js';
 import { callServer } from './serverActions.js';
 import { eraseSnapshot, restoreSnapshot } from './snapshotActions.js';
 import { flushQueue } from './uploadActions.js';
@@ -37,7 +38,10 @@ const closeSession =
 const restoreSession =
   () =>
   async (dispatch, _getState, { keyValueStore }) => {
-    const user = await loadSessionUser(keyValueStore);
+    const [user] = await Promise.all([
+      loadSessionUser(keyValueStore),
+      dispatch(runInBackground(deleteOrphanedPhotos())),
+    ]);
     await dispatch(user ? openSession(user) : closeSession());
   };
 
