@@ -6,7 +6,7 @@ import { logQueued } from '../reducers/locksReducer.js';
 import { attemptEnded, attemptStarted } from '../reducers/queueReducer.js';
 import { uploadRequested } from '../reducers/syncReducer.js';
 import { selectLock } from '../selectors/lockSelectors.js';
-import { selectUserId } from '../selectors/sessionSelectors.js';
+import { selectOrgId, selectUserId } from '../selectors/sessionSelectors.js';
 import { getCurrentTime } from './clockActions.js';
 import { getLockTarget, recordLockStatus } from './connectionActions.js';
 import { runInBackground } from './errorActions.js';
@@ -38,6 +38,10 @@ const createAttemptItem = (lock, fields) => dispatch => {
 const recordDenial =
   (lock, { reason, position }) =>
   async (dispatch, getState) => {
+    // After a sign-out or a removal during the unlock flow, no organization would accept the event.
+    if (!selectOrgId(getState())) {
+      return;
+    }
     const fields = { action: 'unlock', outcome: 'denied', reason, position };
     const item = dispatch(createAttemptItem(lock, fields));
     await dispatch(runInBackground(addQueueItems(selectUserId(getState()), [item])));

@@ -49,13 +49,14 @@ const unlockLock =
   ({ lockId, isOverride, onStep, takePhoto }) =>
   async (dispatch, getState, { biometrics, lockTransport, systemPermissions }) => {
     const { lock, target } = dispatch(getLockTarget(lockId));
+    const { preferences } = selectUser(getState());
     const releaseConnection = lockTransport.retainConnection(target);
     // The connection is made while the other steps run. The command reports a failure to connect.
     dispatch(runInBackground(() => lockTransport.connectToLock(target)));
     try {
       await dispatch(requireAccess(lock, onStep));
 
-      if (selectUser(getState()).preferences.isBiometricRequired) {
+      if (preferences.isBiometricRequired) {
         onStep('biometrics');
         if (!(await biometrics.confirmIdentity(`Unlock ${lock.name}`))) {
           return false;
