@@ -80,7 +80,7 @@ describe('inviting', () => {
       {
         recipients: [invitee.email],
         subject: 'Join <b>Müller</b> Bcc: spy@example.com on Yardkey',
-        html: null,
+        text: expect.stringContaining('<b>Müller</b>'),
       },
     ]);
   });

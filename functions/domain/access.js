@@ -62,10 +62,4 @@ const findNextAccessTime = ({ role, permissions, lockId, site, now }) => {
   return mergeIntervals(intervals).find(([start]) => start > now)?.[0] ?? null;
 };
 
-export {
-  evaluateAccess,
-  filterLockPermissions,
-  findNextAccessTime,
-  getAccessIntervals,
-  hasScheduledAccess,
-};
+export { evaluateAccess, findNextAccessTime, getAccessIntervals, hasScheduledAccess };

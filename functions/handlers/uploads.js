@@ -36,7 +36,7 @@ const reviewRecordItem = ({ membership }, item, lockKey) => {
 
 const reviewFormerMemberAttempt = attempt => {
   const { lockId, outcome, hasPhoto } = attempt;
-  // The lock may have opened without confirming it, and a refusal would discard that unlock's photo.
+  // The lock may have opened without confirming it, and a refusal would discard the photo.
   if (hasPhoto && outcome !== 'denied') {
     return { result: STORED, lockId, attempt: { ...attempt, outcome: 'unconfirmed' } };
   }

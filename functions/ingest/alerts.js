@@ -14,7 +14,7 @@ const isNewlyHeldByFormerMember = async (context, lock, { holderUserId }) =>
   holderUserId !== lock.holderUserId &&
   !(await readActiveMembership(omitTransaction(context), holderUserId));
 
-/** Tells the managers what needs their attention in an upload that turned `lock` into `nextLock`. */
+/** Tells the managers what needs attention in an upload that turned `lock` into `nextLock`. */
 const sendUploadAlerts = async (context, { lock, nextLock, site, recordEvents, newRecords }) => {
   const notifications = recordEvents
     .filter(({ auditFlags }) => auditFlags.length > 0)
