@@ -164,6 +164,9 @@ section {
   padding: 7px 0;
   border-top: 1px solid #e7e5e4;
 }
+.list .buttons {
+  margin-top: 6px;
+}
 .error {
   color: #a61b1b;
 }
