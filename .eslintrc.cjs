@@ -88,7 +88,7 @@ module.exports = {
       files: ['*.cjs', 'dev/**', 'functions/**', 'mocks/**', 'scripts/**', '__tests__/**'],
       env: { node: true },
     },
-    { files: ['dev/browser/**'], env: { browser: true } },
+    { files: ['dev/browser/**', 'dev/bench/page*.js'], env: { browser: true } },
     { files: ['mocks/**'], env: { jest: true } },
     {
       files: PHONE_FILES,

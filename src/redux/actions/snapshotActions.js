@@ -1,3 +1,5 @@
+import clamp from 'lodash-es/clamp.js';
+
 import { loadClockState, saveClockState } from '../../storage/clockStorage.js';
 import {
   loadCredentials,
@@ -60,8 +62,15 @@ const applySnapshot =
 const fetchSnapshot =
   orgId =>
   async (dispatch, _getState, { clock }) => {
+    const sentAt = clock.getNow();
     const snapshot = await dispatch(callServer('getSnapshot', { orgId }));
-    return { ...snapshot, serverOffsetMs: snapshot.serverTime - clock.getNow() };
+    // The server read its clock at some point during the call, which may have spanned a suspension
+    // of the app. The offset is the smallest one that is consistent with that.
+    const { serverTime } = snapshot;
+    return {
+      ...snapshot,
+      serverOffsetMs: clamp(0, serverTime - clock.getNow(), serverTime - sentAt),
+    };
   };
 
 /** The snapshot of `orgId`, else of another organization of the user, else null. */

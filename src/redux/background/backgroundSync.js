@@ -7,6 +7,7 @@ import { uploadProfile } from '../actions/profileActions.js';
 import { refreshSnapshot, refreshSnapshotIfOlder } from '../actions/snapshotActions.js';
 import { uploadQueuedEvents, uploadQueuedPhotos } from '../actions/uploadActions.js';
 import { reachabilityChanged } from '../reducers/syncReducer.js';
+import { selectHasUnknownHolder } from '../selectors/lockSelectors.js';
 import {
   selectIsServerReachable,
   selectIsSignInNeeded,
@@ -29,6 +30,10 @@ const startBackgroundSync = (store, network) => {
   const eventTask = createTask(async () => {
     await dispatch(uploadQueuedEvents());
     photoTask.requestRun();
+    // Only the server knows whose code opened a lock, and only once it has that lock's record.
+    if (selectHasUnknownHolder(getState())) {
+      refreshTask.requestRun();
+    }
   });
 
   const requestUploads = () => {

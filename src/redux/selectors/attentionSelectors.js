@@ -3,10 +3,9 @@ import sortBy from 'lodash-es/sortBy.js';
 
 import { DAY_MS } from '../../../functions/domain/limits.js';
 import { LOW_BATTERY_PERCENT } from '../../../functions/domain/lockHealth.js';
+import { isOpen } from './lockSelectors.js';
 
 const MAX_UNSEEN_MS = 7 * DAY_MS;
-
-const isOpen = lock => lock.state === 'unlocked';
 
 const hasLowBattery = lock => lock.battery !== null && lock.battery < LOW_BATTERY_PERCENT;
 
@@ -30,4 +29,4 @@ const triageLocks = (locks, context) => {
   return { openLocks: sortBy(openLocks, 'stateChangedAt'), problemLocks, healthyLocks };
 };
 
-export { hasLowBattery, isOpen, triageLocks };
+export { hasLowBattery, triageLocks };

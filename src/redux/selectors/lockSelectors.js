@@ -11,6 +11,8 @@ const selectLockBySerial = (state, serial) => {
   return locks.find(lock => lock.name === null) ?? locks[0];
 };
 
+const isOpen = lock => lock.state === 'unlocked';
+
 const isInService = lock => lock.name !== null && lock.retiredAt === null;
 
 const selectLocksInService = createSelector([state => state.locks], locksById =>
@@ -23,12 +25,16 @@ const selectLocksBySiteId = createSelector([selectLocksInService], locks =>
 
 const selectLocksHeldBy = createSelector(
   [selectLocksInService, (_state, userId) => userId],
-  (locks, userId) =>
-    locks.filter(lock => lock.state === 'unlocked' && lock.holderUserId === userId),
+  (locks, userId) => locks.filter(lock => isOpen(lock) && lock.holderUserId === userId),
 );
+
+const selectHasUnknownHolder = state =>
+  selectLocksInService(state).some(lock => isOpen(lock) && lock.holderUserId === null);
 
 export {
   isInService,
+  isOpen,
+  selectHasUnknownHolder,
   selectLock,
   selectLockBySerial,
   selectLocksBySiteId,

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import upperFirst from 'lodash-es/upperFirst.js';
 import { useSelector } from 'react-redux';
 
-import { isOpen } from '../../redux/selectors/attentionSelectors.js';
+import { isOpen } from '../../redux/selectors/lockSelectors.js';
 import { selectUserId } from '../../redux/selectors/sessionSelectors.js';
 import { describeLockState, formatBattery, getHolderLabel, LOCK_STATES } from '../text/lockText.js';
 import { joinDetails } from '../text/phrases.js';

@@ -92,6 +92,7 @@ const MESSAGES_BY_REASON = {
   siteNotFound: 'This site no longer exists.',
   transferClosed: 'This request is no longer open.',
   transferExpired: 'This request has expired. Ask for a new one.',
+  transferNotFound: 'This request no longer exists.',
   transferPending: 'This lock already has a request waiting. Withdraw it first.',
 };
 
