@@ -1,4 +1,5 @@
 import { context } from 'esbuild';
+import once from 'lodash-es/once.js';
 
 const BUILD_OPTIONS = {
   bundle: true,
@@ -10,18 +11,26 @@ const BUILD_OPTIONS = {
   resolveExtensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.js', '.json'],
   loader: { '.js': 'jsx', '.png': 'dataurl', '.ttf': 'dataurl' },
   external: ['node:async_hooks'],
-  define: {
-    __DEV__: 'true',
-    global: 'globalThis',
-    'process.env.NODE_ENV': '"development"',
-    'process.env.EXPO_OS': '"web"',
-  },
   banner: { js: 'globalThis.process = { env: {} };' },
 };
 
-/** `buildScript` rebuilds incrementally. After a build error, its script displays the error. */
-const createBundler = async entryPath => {
-  const buildContext = await context({ ...BUILD_OPTIONS, entryPoints: [entryPath] });
+const getDefinitions = isProduction => ({
+  __DEV__: String(!isProduction),
+  global: 'globalThis',
+  'process.env.NODE_ENV': isProduction ? '"production"' : '"development"',
+  'process.env.EXPO_OS': '"web"',
+});
+
+/**
+ * `buildScript` rebuilds incrementally, or builds only once with `isProduction`. After a build
+ * error, its script displays the error.
+ */
+const createBundler = async (entryPath, { isProduction = false } = {}) => {
+  const buildContext = await context({
+    ...BUILD_OPTIONS,
+    entryPoints: [entryPath],
+    define: getDefinitions(isProduction),
+  });
 
   const buildScript = async () => {
     try {
@@ -32,7 +41,10 @@ const createBundler = async entryPath => {
     }
   };
 
-  return { buildScript, dispose: () => buildContext.dispose() };
+  return {
+    buildScript: isProduction ? once(buildScript) : buildScript,
+    dispose: () => buildContext.dispose(),
+  };
 };
 
 export { createBundler };

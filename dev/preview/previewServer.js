@@ -18,8 +18,8 @@ const serveScript = bundler => async (_request, response) =>
   response.type('js').send(await bundler.buildScript());
 
 /** Serves the dev panel at / and the phone at /phone. Without `port` it selects a free one. */
-const startPreviewServer = async (simulation, port) => {
-  const phoneBundler = await createBundler('dev/browser/phoneEntry.js');
+const startPreviewServer = async (simulation, port, bundlerOptions) => {
+  const phoneBundler = await createBundler('dev/browser/phoneEntry.js', bundlerOptions);
   const panelBundler = await createBundler('dev/browser/panelEntry.js');
   const cameraJpegBase64 = await renderSitePhoto('gate', 0);
 
