@@ -105,6 +105,8 @@ const Locks = ({ navigation }) => {
         <SearchField label="Search locks" value={searchText} onChange={setSearchText} />
       )}
       <RowList
+        // A new request returns the list to the top, where its card is.
+        key={transfers.map(transfer => transfer.id).join()}
         sections={sections}
         renderItem={({ item }) => <LockRow lock={item} now={now} />}
         header={transfers.length + invites.length > 0 ? requests : null}

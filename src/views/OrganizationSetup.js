@@ -3,7 +3,11 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useAccount } from '../queries/accountQueries.js';
 import { refreshRequested } from '../redux/reducers/syncReducer.js';
-import { selectOrgId, selectUser } from '../redux/selectors/sessionSelectors.js';
+import {
+  selectIsServerReachable,
+  selectOrgId,
+  selectUser,
+} from '../redux/selectors/sessionSelectors.js';
 import AppText from './components/AppText.js';
 import Button from './components/Button.js';
 import HeaderAction from './components/HeaderAction.js';
@@ -20,6 +24,7 @@ const OrganizationSetup = ({ navigation }) => {
   const dispatch = useDispatch();
   const account = useAccount();
   const user = useSelector(selectUser);
+  const isServerReachable = useSelector(selectIsServerReachable);
   const hasSnapshot = useSelector(selectOrgId) !== null;
   const hasQueuedEvents = useSelector(({ queue }) => queue.waitingCount + queue.rejectedCount > 0);
   const { organizations = [], invites = [] } = account.data ?? {};
@@ -42,7 +47,11 @@ const OrganizationSetup = ({ navigation }) => {
       action={hasSnapshot ? null : settingsAction}>
       <QueryState queries={[account]}>
         {isAwaitingSnapshot ? (
-          <LoadingState message="Getting your locks…" />
+          <LoadingState
+            message={
+              isServerReachable ? 'Getting your locks…' : 'Waiting for a signal to get your locks…'
+            }
+          />
         ) : (
           <ScrollContent>
             {hasQueuedEvents && !hasSnapshot && <SyncCard />}

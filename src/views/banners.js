@@ -37,10 +37,14 @@ const showErrorBanner = (title, error) =>
     queueMode: 'immediate',
   });
 
-/** Notifications wait their turn, so that one never replaces another. */
-const showNotificationBanner = options =>
-  showBanner({ icon: 'bell', tone: 'accent', queueMode: 'standby', ...options });
+/** Alerts wait their turn, so that one never replaces another. */
+const showAlertBanner = content =>
+  showBanner({ icon: 'bell', tone: 'accent', queueMode: 'standby', ...content });
+
+/** News of a transfer replaces whatever is showing, which may be the request that it ends. */
+const showTransferBanner = content =>
+  showBanner({ icon: 'swap-horizontal', tone: 'accent', queueMode: 'reset', ...content });
 
 const hideBanner = () => Notifier.hideNotification();
 
-export { hideBanner, showErrorBanner, showNotificationBanner, showSuccessBanner };
+export { hideBanner, showAlertBanner, showErrorBanner, showSuccessBanner, showTransferBanner };

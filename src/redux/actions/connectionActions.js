@@ -13,6 +13,9 @@ import { callServer } from './serverActions.js';
 
 const MAX_LOCK_CLOCK_ERROR_MS = MINUTE_MS;
 
+// A signed time is valid only on the connection that it was requested for, which idles out at 10 s.
+const CLOCK_SIGNING_TIMEOUT_MS = 8000;
+
 /** The lock with `lockId`, and the serial and credential that the transport needs for it. */
 const getLockTarget = lockId => (_dispatch, getState) => {
   const lock = selectLock(getState(), lockId);
@@ -22,6 +25,15 @@ const getLockTarget = lockId => (_dispatch, getState) => {
   }
   return { lock, target: { serial: lock.serial, ...credential } };
 };
+
+/**
+ * Calls the transport's `methodName` with the lock's current credential. Holding on to an older one
+ * across a refresh would make two callers replace each other's connection.
+ */
+const callLock =
+  (lockId, methodName, input) =>
+  (dispatch, _getState, { lockTransport }) =>
+    lockTransport[methodName](dispatch(getLockTarget(lockId)).target, input);
 
 const recordLockStatus =
   (lockId, status) =>
@@ -50,71 +62,65 @@ const queuePayloads = (userId, lock, payloads) => (dispatch, getState) => {
 };
 
 /** Queues every record that the server lacks, whoever caused it. */
-const relayLockLog =
-  (userId, lock, target) =>
-  async (dispatch, _getState, { lockTransport }) => {
-    let { status } = await lockTransport.connectToLock(target);
-    let fromSequenceNumber = lock.nextLogSequenceNumber;
-    while (fromSequenceNumber <= status.lastSequenceNumber) {
-      const page = await lockTransport.readLogRecords(target, { fromSequenceNumber });
-      const payloads = page.records.map(({ sequenceNumber, record }) => ({
-        type: 'record',
-        id: `${lock.id}-${sequenceNumber}`,
-        record,
-      }));
-      await dispatch(queuePayloads(userId, lock, payloads));
-      status = page.status;
-      fromSequenceNumber = page.records.at(-1).sequenceNumber + 1;
-      dispatch(logQueued({ lockId: lock.id, nextLogSequenceNumber: fromSequenceNumber }));
-    }
-  };
+const relayLockLog = (userId, lock) => async dispatch => {
+  let { status } = await dispatch(callLock(lock.id, 'connectToLock'));
+  let fromSequenceNumber = lock.nextLogSequenceNumber;
+  while (fromSequenceNumber <= status.lastSequenceNumber) {
+    const page = await dispatch(callLock(lock.id, 'readLogRecords', { fromSequenceNumber }));
+    const payloads = page.records.map(({ sequenceNumber, record }) => ({
+      type: 'record',
+      id: `${lock.id}-${sequenceNumber}`,
+      record,
+    }));
+    await dispatch(queuePayloads(userId, lock, payloads));
+    status = page.status;
+    fromSequenceNumber = page.records.at(-1).sequenceNumber + 1;
+    dispatch(logQueued({ lockId: lock.id, nextLogSequenceNumber: fromSequenceNumber }));
+  }
+};
 
-const correctLockClock =
-  (lockId, target) =>
-  async (dispatch, _getState, { lockTransport }) => {
-    const { challenge } = await lockTransport.connectToLock(target);
-    const signedTime = await dispatch(callServer('signLockClock', { lockId, challenge }));
-    await lockTransport.setClock(target, signedTime);
-  };
+const correctLockClock = lockId => async dispatch => {
+  const { challenge } = await dispatch(callLock(lockId, 'connectToLock'));
+  const signedTime = await dispatch(
+    callServer('signLockClock', { lockId, challenge }, { timeoutMs: CLOCK_SIGNING_TIMEOUT_MS }),
+  );
+  await dispatch(callLock(lockId, 'setClock', signedTime));
+};
 
 /** Delivers the lock's config, queues its log and battery reading, and corrects its clock. */
-const maintainLock =
-  (lockId, status) =>
-  async (dispatch, getState, { lockTransport }) => {
-    const userId = selectUserId(getState());
-    const { lock, target } = dispatch(getLockTarget(lockId));
-    const now = dispatch(getCurrentTime());
+const maintainLock = (lockId, status) => async (dispatch, getState) => {
+  const userId = selectUserId(getState());
+  const { lock } = dispatch(getLockTarget(lockId));
+  const now = dispatch(getCurrentTime());
 
-    if (lock.pendingConfig && status.appliedConfigVersion < lock.configVersion) {
-      await lockTransport.applyConfig(target, lock.pendingConfig);
-    }
-    try {
-      await dispatch(relayLockLog(userId, lock, target));
-      const { battery, stateSequenceNumber } = status;
-      const sighting = { type: 'status', id: `${lockId}-status`, battery, stateSequenceNumber };
-      await dispatch(queuePayloads(userId, lock, [{ ...sighting, at: now }]));
-    } finally {
-      dispatch(uploadRequested());
-    }
-    const isClockWrong = Math.abs(status.clockMs - now) > MAX_LOCK_CLOCK_ERROR_MS;
-    if (isClockWrong && selectIsServerReachable(getState())) {
-      await dispatch(runInBackground(correctLockClock(lockId, target)));
-    }
-  };
+  if (lock.pendingConfig && status.appliedConfigVersion < lock.configVersion) {
+    await dispatch(callLock(lockId, 'applyConfig', lock.pendingConfig));
+  }
+  try {
+    await dispatch(relayLockLog(userId, lock));
+    const { battery, stateSequenceNumber } = status;
+    const sighting = { type: 'status', id: `${lockId}-status`, battery, stateSequenceNumber };
+    await dispatch(queuePayloads(userId, lock, [{ ...sighting, at: now }]));
+  } finally {
+    dispatch(uploadRequested());
+  }
+  const isClockWrong = Math.abs(status.clockMs - now) > MAX_LOCK_CLOCK_ERROR_MS;
+  if (isClockWrong && selectIsServerReachable(getState())) {
+    await dispatch(runInBackground(correctLockClock(lockId)));
+  }
+};
 
-const readLockStatus =
-  lockId =>
-  async (dispatch, _getState, { lockTransport }) => {
-    const status = await lockTransport.getStatus(dispatch(getLockTarget(lockId)).target);
-    dispatch(recordLockStatus(lockId, status));
-    return status;
-  };
+const readLockStatus = lockId => async dispatch => {
+  const status = await dispatch(callLock(lockId, 'getStatus'));
+  dispatch(recordLockStatus(lockId, status));
+  return status;
+};
 
-/** Everything that a phone does for a lock that it meets. `onFound` runs once the state is known. */
+/** Everything that a phone does for a lock in range. `onFound` runs once the state is known. */
 const syncLock = (lockId, onFound) => async dispatch => {
   const status = await dispatch(readLockStatus(lockId));
   onFound?.();
   await dispatch(maintainLock(lockId, status));
 };
 
-export { getLockTarget, readLockStatus, recordLockStatus, syncLock };
+export { callLock, getLockTarget, readLockStatus, recordLockStatus, syncLock };

@@ -1,5 +1,5 @@
 import { AppError } from '../../errors.js';
-import { getLockTarget, syncLock } from './connectionActions.js';
+import { callLock, syncLock } from './connectionActions.js';
 import { callServer } from './serverActions.js';
 import { refreshSnapshot } from './snapshotActions.js';
 import { uploadQueuedEvents } from './uploadActions.js';
@@ -18,13 +18,13 @@ const pairLock =
 /** Erases the lock's keys, codes and log, after that log has reached the server. */
 const resetLock =
   lockId =>
-  async (dispatch, _getState, { lockTransport, systemPermissions }) => {
+  async (dispatch, _getState, { systemPermissions }) => {
     if (!(await systemPermissions.requestPermission('bluetooth'))) {
       throw new AppError('bluetoothDenied');
     }
     await dispatch(syncLock(lockId));
     await dispatch(uploadQueuedEvents());
-    const { result } = await lockTransport.resetLock(dispatch(getLockTarget(lockId)).target);
+    const { result } = await dispatch(callLock(lockId, 'resetLock'));
     if (result !== 'ok') {
       throw new AppError(result);
     }

@@ -10,7 +10,7 @@ import { loadObservations, removeObservations } from '../../storage/observationS
 import { loadSnapshot, removeSnapshot, saveSnapshot } from '../../storage/snapshotStorage.js';
 import { locksObserved } from '../reducers/locksReducer.js';
 import { snapshotCleared, snapshotLoaded } from '../reducers/snapshotReducer.js';
-import { refreshApplied, refreshStarted } from '../reducers/syncReducer.js';
+import { reachabilityChanged, refreshApplied, refreshStarted } from '../reducers/syncReducer.js';
 import { selectOrgId, selectUserId } from '../selectors/sessionSelectors.js';
 import { getCurrentTime } from './clockActions.js';
 import { runInBackground } from './errorActions.js';
@@ -88,6 +88,23 @@ const fetchAvailableSnapshot = orgId => async dispatch => {
   return organizations.length > 0 ? dispatch(fetchSnapshot(organizations[0].id)) : null;
 };
 
+/**
+ * Only a refresh decides reachability. Regaining it retries every other call, so a single failing
+ * function that could also clear it would be retried without backoff.
+ */
+const trackReachability = thunk => async dispatch => {
+  try {
+    const result = await dispatch(thunk);
+    dispatch(reachabilityChanged(true));
+    return result;
+  } catch (error) {
+    if (error.reason === 'serverUnreachable') {
+      dispatch(reachabilityChanged(false));
+    }
+    throw error;
+  }
+};
+
 /** Refreshes the snapshot. With `nextOrgId`, switches to that organization. */
 const refreshSnapshot =
   nextOrgId =>
@@ -98,7 +115,9 @@ const refreshSnapshot =
     dispatch(refreshStarted());
     const refreshNumber = getState().sync.startedRefreshNumber;
 
-    const snapshot = await dispatch(fetchAvailableSnapshot(nextOrgId ?? currentOrgId));
+    const snapshot = await dispatch(
+      trackReachability(fetchAvailableSnapshot(nextOrgId ?? currentOrgId)),
+    );
 
     await mutexes.accessStorage.runExclusive(async () => {
       const { appliedRefreshNumber, startedRefreshNumber } = getState().sync;

@@ -1,10 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { getAuditFlagLabel } from '../../../functions/domain/eventLabels.js';
 import { spacing } from '../../assets/dimensions.js';
+import { selectIsManager } from '../../redux/selectors/sessionSelectors.js';
 import { listEventFacts } from '../text/eventFacts.js';
 import { describeEvent, isPhotoMissing } from '../text/eventText.js';
 import { formatExactTime } from '../text/timeText.js';
+import ActionCard from './ActionCard.js';
 import AppText from './AppText.js';
 import EventPhoto from './EventPhoto.js';
 import Notice from './Notice.js';
@@ -13,6 +17,8 @@ import RoundIcon from './RoundIcon.js';
 import ScrollContent from './ScrollContent.js';
 
 const EventDetails = ({ event }) => {
+  const navigation = useNavigation();
+  const isManager = useSelector(selectIsManager);
   const { title, icon, tone } = describeEvent(event);
   return (
     <ScrollContent>
@@ -42,6 +48,13 @@ const EventDetails = ({ event }) => {
           </View>
         ))}
       </Panel>
+      {isManager && event.userId && (
+        <ActionCard
+          label={`All of ${event.userName}'s activity`}
+          icon="history"
+          onPress={() => navigation.push('filteredEvents', { filters: { userId: event.userId } })}
+        />
+      )}
     </ScrollContent>
   );
 };

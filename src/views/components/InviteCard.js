@@ -25,7 +25,7 @@ const InviteCard = ({ invite }) => {
 
   return (
     <Panel>
-      <AppText variant="label">Join {organizationName}?</AppText>
+      <AppText variant="title">Join {organizationName}?</AppText>
       <AppText variant="caption">
         {invitedByName} invited you as a {ROLE_LABELS[role].toLowerCase()}.
       </AppText>

@@ -24,7 +24,7 @@ const PhotoCapture = ({ lockName, onFinish }) => {
         <ErrorNotice error={{ reason: 'cameraFailed' }} />
       ) : (
         <AppText variant="caption" isCentered>
-          The photo is saved with this unlock for your managers.
+          Your managers will see this photo.
         </AppText>
       )}
       <Button

@@ -1,15 +1,19 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 
 import { runInBackground } from '../../redux/actions/errorActions.js';
 import { receiveNotification } from '../../redux/actions/notificationActions.js';
-import { selectIsAuthenticated, selectUserId } from '../../redux/selectors/sessionSelectors.js';
-import { hideBanner, showNotificationBanner } from '../banners.js';
+import {
+  selectIsAuthenticated,
+  selectOrgId,
+  selectUserId,
+} from '../../redux/selectors/sessionSelectors.js';
+import { hideBanner, showAlertBanner, showTransferBanner } from '../banners.js';
 import { useNoticePressHandler } from './useNoticePressHandler.js';
 import { useServices } from './useServices.js';
 
-const showNoticeAsBanner = ({ title, body, category, data }, handlePress) => {
+const buildBannerContent = ({ title, body, category, data }, handlePress) => {
   const createPressHandler = actionId => () => {
     hideBanner();
     handlePress({ actionId, data });
@@ -24,12 +28,13 @@ const showNoticeAsBanner = ({ title, body, category, data }, handlePress) => {
           { label: 'View', variant: 'outline', onPress: createPressHandler('default') },
           { label: 'Dismiss', variant: 'neutral', onPress: hideBanner },
         ];
-  showNotificationBanner({ title, description: body, actions });
+  return { title, description: body, actions };
 };
 
 /** Shows each of the signed-in user's notifications once, and acts on presses. */
 const useNotifications = navigationRef => {
   const dispatch = useDispatch();
+  const store = useStore();
   const { push } = useServices();
   const userId = useSelector(selectUserId);
   const isAuthenticated = useSelector(selectIsAuthenticated);
@@ -45,14 +50,26 @@ const useNotifications = navigationRef => {
     if (!isAuthenticated) {
       return;
     }
+    const isOnMyLocks = ({ category, data }) =>
+      category === 'transfer' &&
+      data.orgId === selectOrgId(store.getState()) &&
+      navigationRef.getCurrentRoute()?.name === 'locks';
+
     const presentNotification = async notification => {
       const notice = await dispatch(receiveNotification(notification));
+      if (!notice) {
+        return;
+      }
       // An alert goes to the system's tray, where it waits to be read. A transfer is a live exchange.
-      const prefersBanner = notification.transferId && AppState.currentState !== 'background';
-      if (notice && (prefersBanner || !(await push.show(notice)))) {
-        showNoticeAsBanner(notice, handlePress);
+      if (!notification.transferId || AppState.currentState === 'background') {
+        if (!(await push.show(notice))) {
+          showAlertBanner(buildBannerContent(notice, handlePress));
+        }
+      } else if (!isOnMyLocks(notice)) {
+        showTransferBanner(buildBannerContent(notice, handlePress));
       }
     };
+
     const unsubscribe = push.onMessage(notification =>
       dispatch(runInBackground(() => presentNotification(notification))),
     );
@@ -61,7 +78,7 @@ const useNotifications = navigationRef => {
       unsubscribe();
       push.unregister();
     };
-  }, [dispatch, handlePress, isAuthenticated, push, userId]);
+  }, [dispatch, handlePress, isAuthenticated, navigationRef, push, store, userId]);
 };
 
 export { useNotifications };

@@ -6,9 +6,6 @@ import {
   MAX_SITES_PER_ORGANIZATION,
 } from '../../../functions/domain/limits.js';
 
-const STALE_ACCESS_MESSAGE =
-  'Offline access has run out. Find a signal and refresh to unlock. Locking still works.';
-
 const MESSAGES_BY_REASON = {
   // Signing in and reaching the server
   accountDisabled: 'This account has been disabled.',
@@ -20,7 +17,7 @@ const MESSAGES_BY_REASON = {
   signInUnavailable: "Google sign-in isn't available on this phone right now.",
 
   // Access
-  accessStale: STALE_ACCESS_MESSAGE,
+  accessStale: 'Offline access has run out. Refresh with a signal to unlock. Locking still works.',
   clockChanged: "This phone's clock was set back. Find a signal and refresh to unlock.",
   locationInaccurate: "Can't confirm your location. Step into the open and try again.",
   locationNeeded: 'Location needed. Allow precise location so Yardkey can see where you are.',
@@ -52,7 +49,8 @@ const MESSAGES_BY_REASON = {
     'Out of range. Move closer and try again. If another phone is using the lock, wait a few seconds.',
 
   // The lock's own refusals
-  credentialExpired: STALE_ACCESS_MESSAGE,
+  credentialExpired:
+    "Your key has expired by the lock's clock. Try again where the phone has a signal.",
   credentialRevoked: 'Denied: your access to this lock was revoked.',
   notAllowed: 'Denied: only a manager can do that.',
   outsideAccessInterval: "Denied: outside your hours by the lock's clock.",

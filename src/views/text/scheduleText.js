@@ -1,6 +1,6 @@
-import moment from 'moment-timezone';
+import moment from 'moment';
 
-import { formatDateTime, formatTimeOfDay } from './timeText.js';
+import { formatDateTime, formatShortDateTime, formatTimeOfDay } from './timeText.js';
 
 const SCHEDULE_TYPE_LABELS = {
   recurring: 'Recurring',
@@ -46,7 +46,7 @@ const describeSchedule = (schedule, timeZone) => {
   if (schedule.type === 'recurring') {
     return describeRecurringSchedule(schedule);
   }
-  const start = moment.tz(schedule.startsAt, timeZone).format('MMM D, h:mm A z');
+  const start = formatShortDateTime(schedule.startsAt, timeZone);
   const end = formatDateTime(schedule.endsAt, timeZone);
   return `${start} to ${end}${schedule.type === 'geofenced' ? ', on site only' : ''}`;
 };

@@ -4,6 +4,9 @@ import { MINUTE_MS } from '../../../functions/domain/limits.js';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 
+// The no-break space keeps "AM" on the same line as its time.
+const TIME_FORMAT = 'h:mm\u00A0A';
+
 const toSiteDate = (time, timeZone) => moment.tz(time, timeZone).format(DATE_FORMAT);
 
 const addDays = (date, dayCount) => moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
@@ -12,19 +15,22 @@ const formatDate = date => moment.utc(date).format('ddd, MMM D, YYYY');
 
 const formatShortDate = date => moment.utc(date).format('MMM D');
 
-const formatTimeOfDay = timeOfDay => moment.utc(timeOfDay, 'HH:mm').format('h:mm A');
+const formatTimeOfDay = timeOfDay => moment.utc(timeOfDay, 'HH:mm').format(TIME_FORMAT);
 
-const formatTime = (time, timeZone) => moment.tz(time, timeZone).format('h:mm A');
+const formatTime = (time, timeZone) => moment.tz(time, timeZone).format(TIME_FORMAT);
 
 const formatDateTime = (time, timeZone) =>
-  moment.tz(time, timeZone).format('ddd, MMM D, YYYY, h:mm A z');
+  moment.tz(time, timeZone).format(`ddd, MMM D, YYYY, ${TIME_FORMAT} z`);
+
+const formatShortDateTime = (time, timeZone) =>
+  moment.tz(time, timeZone).format(`MMM D, ${TIME_FORMAT} z`);
 
 const formatExactTime = (time, timeZone) =>
   moment.tz(time, timeZone).format('ddd, MMM D, YYYY, h:mm:ss A z');
 
 const formatZoneName = (time, timeZone) => moment.tz(time, timeZone).format('z');
 
-const formatPhoneWeekdayTime = time => moment(time).format('ddd h:mm A');
+const formatPhoneWeekdayTime = time => moment(time).format(`ddd ${TIME_FORMAT}`);
 
 /** The time alone on the same day as `now`, with the weekday within a week, else with the date. */
 const formatNearbyTime = (time, timeZone, now) => {
@@ -33,7 +39,9 @@ const formatNearbyTime = (time, timeZone, now) => {
   if (dayCount === 0) {
     return formatTime(time, timeZone);
   }
-  return moment.tz(time, timeZone).format(dayCount < 7 ? 'ddd h:mm A' : 'MMM D, h:mm A');
+  return moment
+    .tz(time, timeZone)
+    .format(dayCount < 7 ? `ddd ${TIME_FORMAT}` : `MMM D, ${TIME_FORMAT}`);
 };
 
 const formatDayTitle = (date, today) => {
@@ -78,6 +86,7 @@ export {
   formatNearbyTime,
   formatPhoneWeekdayTime,
   formatShortDate,
+  formatShortDateTime,
   formatTime,
   formatTimeLeft,
   formatTimeOfDay,
