@@ -16,7 +16,6 @@ const presentLock = lock =>
     'state',
     'holderUserId',
     'holderName',
-    'heldSince',
     'stateChangedAt',
     'stateSequenceNumber',
     'battery',

@@ -1,7 +1,6 @@
 import { TYPICAL_LINK_MODEL } from '../../dev/simulator/linkModel.js';
 import {
   EVENT_ID,
-  SERIAL,
   createPhone,
   installFakeTimers,
   runUntilSettled,
@@ -141,20 +140,6 @@ describe('sharing a connection', () => {
     const { value } = await runUntilSettled(Promise.all([unlocking, reconnecting]));
 
     expect(value).toMatchObject([{ result: 'ok' }, { status: { state: 'unlocked' } }]);
-  });
-
-  test('subscribers see a connection begin and end', async () => {
-    const listener = jest.fn();
-    transport.subscribeToConnections(listener);
-
-    await transport.connectToLock(target);
-    lock.dropConnection();
-    await jest.advanceTimersByTimeAsync(0);
-
-    expect(listener.mock.calls.flat()).toEqual([
-      { serial: SERIAL, isConnected: true },
-      { serial: SERIAL, isConnected: false },
-    ]);
   });
 });
 

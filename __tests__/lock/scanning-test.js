@@ -24,7 +24,6 @@ test('the manager is not created until Bluetooth is used', () => {
   const createBleManager = jest.fn();
   const transport = createLockTransport({ createBleManager });
 
-  transport.subscribeToConnections(jest.fn());
   transport.disconnectAll();
 
   expect(createBleManager).not.toHaveBeenCalled();

@@ -23,7 +23,6 @@ describe('state and holder', () => {
       state: 'unlocked',
       holderUserId: alice.userId,
       holderName: 'Alice',
-      heldSince: START_TIME,
       stateSequenceNumber: 1,
     });
   });

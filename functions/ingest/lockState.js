@@ -28,7 +28,6 @@ const applyRecordEvents = (lock, recordEvents, { site, now }) => {
     stateChangedAt: lastEvent.at,
     holderUserId: holder?.userId ?? null,
     holderName: holder?.userName ?? null,
-    heldSince: holder ? lastEvent.at : null,
     lastSeenAt: Math.max(lock.lastSeenAt, Math.min(lastEvent.at, now)),
     isLeftOpenAlerted: isSameOpening && lock.isLeftOpenAlerted,
   };

@@ -63,7 +63,6 @@ const handOverLock = (context, lock, recipient) => {
   updateLock(context, lock.id, {
     holderUserId: recipient.userId,
     holderName: recipient.displayName,
-    heldSince: context.now,
     handoverCount,
   });
   return getHolderOrder(lock.stateSequenceNumber, handoverCount);

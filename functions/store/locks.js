@@ -22,7 +22,6 @@ const buildPairedLock = ({ now, organization }, { serial, pairingKeyRef }) => ({
   stateChangedAt: now,
   holderUserId: null,
   holderName: null,
-  heldSince: null,
   handoverCount: 0,
   pendingTransferId: null,
   leftOpenAlertAt: null,

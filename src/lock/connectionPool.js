@@ -4,9 +4,6 @@ import { openLockConnection } from './lockConnection.js';
 const createConnectionPool = connector => {
   const entriesBySerial = new Map();
   const retentions = new Set();
-  const listeners = new Set();
-
-  const notifyListeners = event => listeners.forEach(listener => listener(event));
 
   /** Rethrows `outOfRange`, since a second search would only double the wait. */
   const closeEntry = async entry => {
@@ -41,14 +38,7 @@ const createConnectionPool = connector => {
         entriesBySerial.delete(serial);
       }
     };
-    const trackConnection = connection => {
-      notifyListeners({ serial, isConnected: true });
-      connection.signal.subscribe(() => {
-        removeEntry();
-        notifyListeners({ serial, isConnected: false });
-      });
-    };
-    pendingConnection.then(trackConnection, removeEntry);
+    pendingConnection.then(connection => connection.signal.subscribe(removeEntry), removeEntry);
     return entry;
   };
 
@@ -69,16 +59,9 @@ const createConnectionPool = connector => {
     };
   };
 
-  const subscribeToConnections = listener => {
-    listeners.add(listener);
-    return () => {
-      listeners.delete(listener);
-    };
-  };
-
   const forgetConnections = () => entriesBySerial.clear();
 
-  return { getConnection, retainConnection, subscribeToConnections, forgetConnections };
+  return { getConnection, retainConnection, forgetConnections };
 };
 
 export { createConnectionPool };

@@ -67,7 +67,6 @@ const createLockTransport = ({ createBleManager }) => {
       pairLock({ connector, serial, signal: disconnectSignal, registerLock }),
     connectToLock,
     retainConnection: pool.retainConnection,
-    subscribeToConnections: pool.subscribeToConnections,
     disconnectAll,
     unlock: (target, { eventId, isOverride = false }) =>
       sendLatchCommand(target, { type: 'unlock', eventId, isOverride }),

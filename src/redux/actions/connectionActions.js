@@ -46,7 +46,6 @@ const recordLockStatus =
       stateChangedAt: status.stateChangedAt,
       holderUserId: isOpen ? status.userId : null,
       holderName: isOpen ? status.userName : null,
-      heldSince: isOpen ? status.stateChangedAt : null,
       battery: normalizeBattery(status.battery),
       lastSeenAt: dispatch(getCurrentTime()),
     };
