@@ -1,5 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { SectionList } from 'react-native';
+import { v4 as createUuid } from 'uuid';
 
+import { MINUTE_MS } from '../../functions/domain/limits.js';
 import { signInOnPhone } from '../../mocks/app/phone.js';
 import { createOrganization, createPosition } from '../../mocks/app/scenario.js';
 import {
@@ -88,6 +91,29 @@ test("an event's screen shows its distance and the lock's confirmation", async (
 
   expect(await findText(/^40 m from the site center/)).toBeVisible();
   expect(screen.getByText('Yes, entry 1 in its log')).toBeVisible();
+});
+
+test('earlier events load page by page', async () => {
+  await ana.unlock(yard.gate.id);
+  yard.clock.advanceTime(MINUTE_MS);
+  const denial = {
+    type: 'attempt',
+    lockId: yard.gate.id,
+    action: 'unlock',
+    outcome: 'denied',
+    at: yard.clock.getNow(),
+  };
+  await ana.callFunction('uploadEvents', {
+    items: Array.from({ length: 30 }, () => ({ ...denial, id: createUuid() })),
+  });
+  await openActivity();
+
+  await pressButton('Show earlier');
+
+  // The list renders only its first rows, so the test reads its data.
+  const getLastEvent = () =>
+    screen.UNSAFE_getAllByType(SectionList).at(-1).props.sections[0].data.at(-1);
+  await waitFor(() => expect(getLastEvent().action).toBe('unlock'));
 });
 
 test('the log loads by itself when the signal returns', async () => {

@@ -39,7 +39,7 @@ test('the badge shows 2 after an offline unlock and lock, and both upload on rec
 
   phone.setState({ networkMode: 'online' });
 
-  await waitForSync();
+  expect(within(await waitForSync()).getByText('0')).toBeVisible();
   expect(await yard.listEvents()).toMatchObject([{ action: 'unlock' }, { action: 'lock' }]);
 });
 

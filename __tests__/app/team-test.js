@@ -136,6 +136,21 @@ test('removing a member who holds a lock warns first and then alerts the manager
   expect((await waitForNotice(phone, 'Main Gate needs a new holder')).body).toContain('Ana');
 });
 
+test('leaving a screen whose change is not sent yet asks first', async () => {
+  await yard.addMember('Ana');
+  const phone = await signInOnPhone(yard, yard.manager);
+  await openTab('Team');
+  await pressButton('Ana');
+  await pressButton('Remove from team');
+  phone.setState({ networkMode: 'airplane' });
+  await pressButton('Remove');
+  await findText(/Not sent yet/);
+
+  await pressButton('Back');
+
+  expect(await findText('Leave without sending?')).toBeVisible();
+});
+
 test('a worker has no Team or Sites tab', async () => {
   await signInOnPhone(yard, await yard.addWorker('Ana'));
 

@@ -110,6 +110,6 @@ test('two tabs hand a lock from one worker to another', async () => {
   await pressButton(recipientPhone, 'Accept');
 
   await senderPhone.getByLabel('Responsible: Ben Cole').waitFor();
-  await recipientPhone.getByLabel('Responsible: You').waitFor();
+  await recipientPhone.getByText('You are responsible for').waitFor();
   expect(await organization.readServerLock()).toMatchObject({ holderUserId: recipient.userId });
 });

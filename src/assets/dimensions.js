@@ -7,4 +7,7 @@ const radii = { control: 5, card: 10, round: 999 };
 const MIN_TARGET_SIZE = 48;
 const MAIN_ACTION_HEIGHT = 72;
 
-export { fontSizes, MAIN_ACTION_HEIGHT, MIN_TARGET_SIZE, radii, spacing };
+// For text that is already large or cannot scroll away. All other text scales without limit.
+const MAX_PINNED_FONT_SCALE = 1.5;
+
+export { fontSizes, MAIN_ACTION_HEIGHT, MAX_PINNED_FONT_SCALE, MIN_TARGET_SIZE, radii, spacing };

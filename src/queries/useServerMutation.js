@@ -10,6 +10,8 @@ import { refreshSnapshot } from '../redux/actions/snapshotActions.js';
 
 const SLOW_REQUEST_MS = 4000;
 
+const isRetryable = error => error.reason === 'serverUnreachable';
+
 /**
  * A change that retries until the server responds, the user cancels or the screen closes.
  * `createThunk(input)` performs it. Success waits for the reload of `awaitedData`, so that the next
@@ -19,15 +21,20 @@ const useRetryingMutation = (createThunk, awaitedData) => {
   const dispatch = useDispatch();
   const queryClient = useQueryClient();
   const activeRequestRef = useRef(null);
-  const [slowRequest, setSlowRequest] = useState(null);
+  const [delayedRequest, setDelayedRequest] = useState(null);
 
   const sendRequest = async request => {
     if (activeRequestRef.current !== request) {
       throw new AppError('cancelled');
     }
-    const slowTimer = setTimeout(() => setSlowRequest(request), SLOW_REQUEST_MS);
+    const slowTimer = setTimeout(() => setDelayedRequest(request), SLOW_REQUEST_MS);
     try {
       return await dispatch(createThunk(request.input));
+    } catch (error) {
+      if (isRetryable(error)) {
+        setDelayedRequest(request);
+      }
+      throw error;
     } finally {
       clearTimeout(slowTimer);
     }
@@ -44,9 +51,12 @@ const useRetryingMutation = (createThunk, awaitedData) => {
 
   const mutation = useMutation({
     mutationFn: sendRequest,
-    retry: (_failureCount, error) => error.reason === 'serverUnreachable',
+    retry: (_failureCount, error) => isRetryable(error),
     retryDelay: getBackoffDelay,
-    onSuccess: reloadData,
+    onSuccess: () => {
+      setDelayedRequest(null);
+      return reloadData();
+    },
     onError: error => dispatch(reportUnexpectedError(error, 'mutation')),
     onSettled: (_result, _error, request) => {
       if (activeRequestRef.current === request) {
@@ -83,8 +93,7 @@ const useRetryingMutation = (createThunk, awaitedData) => {
     input: mutation.variables?.input,
     error: mutation.error,
     isPending: mutation.isPending,
-    isDelayed:
-      mutation.isPending && (mutation.failureCount > 0 || slowRequest === mutation.variables),
+    isDelayed: mutation.isPending && delayedRequest === mutation.variables,
   };
 };
 

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { useHolderPeriods } from '../queries/eventQueries.js';
-import AppText from './components/AppText.js';
 import EmptyState from './components/EmptyState.js';
 import HolderLookup from './components/HolderLookup.js';
 import ListRow from './components/ListRow.js';
@@ -24,11 +23,9 @@ const HolderPeriods = ({ lock, site, navigation }) => {
       tone={period.endEvent ? 'neutral' : 'unlocked'}
       title={period.userName}
       subtitle={describePeriod(period)}
-      onPress={() => navigation.navigate('event', { eventId: period.startEvent.id })}>
-      <AppText variant="caption">
-        {formatDuration((period.endEvent?.at ?? now) - period.startEvent.at)}
-      </AppText>
-    </ListRow>
+      onPress={() => navigation.navigate('event', { eventId: period.startEvent.id })}
+      sideText={formatDuration((period.endEvent?.at ?? now) - period.startEvent.at)}
+    />
   );
 
   return (

@@ -21,11 +21,7 @@ const SignIn = () => {
     <ScrollView bounces={false} contentContainerStyle={styles.screen}>
       <View style={[styles.brand, { paddingTop: insets.top + spacing.large }]}>
         <Image source={logo} aria-hidden style={styles.logo} />
-        <AppText
-          role="heading"
-          variant="display"
-          color={colors.onPrimary}
-          maxFontSizeMultiplier={1.4}>
+        <AppText role="heading" variant="display" color={colors.onPrimary}>
           Yardkey
         </AppText>
         <AppText color={colors.onPrimary} isCentered>

@@ -23,6 +23,10 @@
       body > div[style*='safe-area-inset'] {
         padding: 47px 0 34px !important;
       }
+      /* react-native-web ignores thumbColor on a switch that is on, and uses this teal instead. */
+      div[style*='background-color: rgb(0, 150, 136)'] {
+        background-color: white !important;
+      }
     </style>
   </head>
   <body>

@@ -1,10 +1,13 @@
 import { StyleSheet, Text } from 'react-native';
 
 import { colors } from '../../assets/colors.js';
-import { fontSizes } from '../../assets/dimensions.js';
+import { fontSizes, MAX_PINNED_FONT_SCALE } from '../../assets/dimensions.js';
+
+const LARGE_VARIANTS = ['display', 'title'];
 
 const AppText = ({ variant = 'body', color, isCentered, style, ...textProps }) => (
   <Text
+    maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? MAX_PINNED_FONT_SCALE : undefined}
     style={[styles[variant], color && { color }, isCentered && styles.centered, style]}
     {...textProps}
   />

@@ -4,7 +4,6 @@ import { memo } from 'react';
 import { describeEvent, summarizeEventDetails } from '../text/eventText.js';
 import { joinDetails } from '../text/phrases.js';
 import { formatTime } from '../text/timeText.js';
-import AppText from './AppText.js';
 import EventPhoto from './EventPhoto.js';
 import ListRow from './ListRow.js';
 
@@ -25,12 +24,9 @@ const EventRow = ({ event }) => {
       tone={event.auditFlags.length > 0 ? 'error' : tone}
       title={title}
       subtitle={joinDetails([summarizeEventDetails(event), hasPhoto && time])}
+      sideText={!hasPhoto && time}
       onPress={handlePress}>
-      {hasPhoto ? (
-        <EventPhoto event={event} isThumbnail />
-      ) : (
-        <AppText variant="caption">{time}</AppText>
-      )}
+      {hasPhoto && <EventPhoto event={event} isThumbnail />}
     </ListRow>
   );
 };

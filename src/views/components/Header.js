@@ -2,17 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '../../assets/colors.js';
-import { spacing } from '../../assets/dimensions.js';
+import { MAX_PINNED_FONT_SCALE, spacing } from '../../assets/dimensions.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
 
-// The header does not scroll, so its text stops growing before it crowds out the content.
-const MAX_FONT_SCALE = 1.4;
-
 const Header = ({ title, subtitle, action, onBack }) => {
   const insets = useSafeAreaInsets();
-  const textProps = { color: colors.onPrimary, maxFontSizeMultiplier: MAX_FONT_SCALE };
+  const textProps = { color: colors.onPrimary, maxFontSizeMultiplier: MAX_PINNED_FONT_SCALE };
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       {onBack && (

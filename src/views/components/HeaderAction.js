@@ -13,17 +13,17 @@ const HeaderAction = ({ label, icon, badge, isBusy, onPress }) => (
     ) : (
       <Icon name={icon} size={30} color={colors.text} />
     )}
-    {badge ? (
-      <View style={styles.badge}>
+    {badge !== undefined && (
+      <View style={[styles.badge, badge === 0 && styles.emptyBadge]}>
         <AppText
           variant="caption"
-          color={colors.onPrimary}
+          color={badge === 0 ? colors.text : colors.onPrimary}
           maxFontSizeMultiplier={1.2}
           style={styles.badgeText}>
           {badge}
         </AppText>
       </View>
-    ) : null}
+    )}
   </Touchable>
 );
 
@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.text,
   },
+  emptyBadge: { backgroundColor: colors.surface },
   badgeText: { fontWeight: 'bold' },
 });
 

@@ -7,7 +7,6 @@ import { selectSite } from '../../redux/selectors/siteSelectors.js';
 import { useLockAccess } from '../hooks/useLockAccess.js';
 import { describeBlockedAccess, describeLockState, LOCK_STATES } from '../text/lockText.js';
 import { formatDistance } from '../text/phrases.js';
-import AppText from './AppText.js';
 import ListRow from './ListRow.js';
 
 const LockRow = ({ lock, now }) => {
@@ -28,11 +27,9 @@ const LockRow = ({ lock, now }) => {
       title={lock.name}
       subtitle={blocked?.message ?? describeLockState({ lock, site, userId, now })}
       isMuted={blocked !== null}
-      onPress={() => navigation.navigate('lock', { lockId: lock.id })}>
-      {position && (
-        <AppText variant="caption">{formatDistance(getDistanceM(position, site))}</AppText>
-      )}
-    </ListRow>
+      onPress={() => navigation.navigate('lock', { lockId: lock.id })}
+      sideText={position && formatDistance(getDistanceM(position, site))}
+    />
   );
 };
 

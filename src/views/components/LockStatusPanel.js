@@ -50,7 +50,9 @@ const LockStatusPanel = ({ lock, connection, now }) => {
         <AppText variant="title" color={tones[tone].foreground}>
           {label}
         </AppText>
-        <AppText variant="caption">{upperFirst(describeConfirmation(lock, now))}</AppText>
+        <AppText variant="caption" isCentered>
+          {upperFirst(describeConfirmation(lock, now))}
+        </AppText>
       </View>
       <View style={styles.facts}>
         {facts.map(fact => (

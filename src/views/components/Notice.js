@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { tones } from '../../assets/colors.js';
-import { radii, spacing } from '../../assets/dimensions.js';
+import { MAX_PINNED_FONT_SCALE, radii, spacing } from '../../assets/dimensions.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
 import Icon from './Icon.js';
@@ -13,7 +13,11 @@ const Notice = ({ icon, tone = 'accent', message, action, isStrip }) => {
     <View style={[styles.notice, isStrip && styles.strip, { backgroundColor: background }]}>
       <View style={styles.line}>
         <Icon name={icon} size={22} color={foreground} />
-        <AppText variant="caption" color={foreground} style={styles.message}>
+        <AppText
+          variant="caption"
+          color={foreground}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          style={styles.message}>
           {message}
         </AppText>
       </View>

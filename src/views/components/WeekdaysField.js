@@ -1,33 +1,40 @@
 import xor from 'lodash-es/xor.js';
 import moment from 'moment';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../assets/dimensions.js';
 import Chip from './Chip.js';
 import Field from './Field.js';
 
-const WeekdaysField = ({ value, onChange, ...fieldProps }) => (
-  <Field {...fieldProps}>
-    <View style={styles.days}>
-      {moment.weekdays().map((name, weekday) => (
-        <Chip
-          key={name}
-          role="checkbox"
-          aria-label={name}
-          label={name[0]}
-          isChecked={value.includes(weekday)}
-          onPress={() => onChange(xor(value, [weekday]).sort())}
-          style={styles.day}
-        />
-      ))}
-    </View>
-  </Field>
-);
+// Seven targets of 44 dp fit on one row from this window width.
+const MIN_SINGLE_ROW_WIDTH = 386;
+
+const WeekdaysField = ({ value, onChange, ...fieldProps }) => {
+  const isSingleRow = useWindowDimensions().width >= MIN_SINGLE_ROW_WIDTH;
+  return (
+    <Field {...fieldProps}>
+      <View style={isSingleRow ? styles.singleRow : styles.twoRows}>
+        {moment.weekdays().map((name, weekday) => (
+          <Chip
+            key={name}
+            role="checkbox"
+            aria-label={name}
+            label={name[0]}
+            isChecked={value.includes(weekday)}
+            onPress={() => onChange(xor(value, [weekday]).sort())}
+            style={isSingleRow ? styles.narrowDay : styles.wideDay}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+};
 
 const styles = StyleSheet.create({
-  // Seven targets of 44 dp need more width than the panel's padding leaves.
-  days: { flexDirection: 'row', flexWrap: 'wrap', gap: 3, marginHorizontal: -spacing.small },
-  day: { minWidth: 44, paddingHorizontal: 0 },
+  singleRow: { flexDirection: 'row', gap: 3, marginHorizontal: -spacing.small },
+  narrowDay: { flex: 1, paddingHorizontal: 0 },
+  twoRows: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tiny },
+  wideDay: { width: '23%' },
 });
 
 export default WeekdaysField;
