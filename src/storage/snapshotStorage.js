@@ -17,8 +17,9 @@ const loadSnapshot = async (keyValueStore, userId) => {
   if (header?.userId !== userId) {
     return null;
   }
-  const pagesByKey = await keyValueStore.getMany(times(header.pageCount, getPageKey));
-  return { ...header.fields, locks: Object.values(pagesByKey).flatMap(page => JSON.parse(page)) };
+  const pageKeys = times(header.pageCount, getPageKey);
+  const pagesByKey = await keyValueStore.getMany(pageKeys);
+  return { ...header.fields, locks: pageKeys.flatMap(key => JSON.parse(pagesByKey[key])) };
 };
 
 /** Writes the header and every page in one transaction. */

@@ -1,5 +1,6 @@
 import clamp from 'lodash-es/clamp.js';
 
+import { sortByName } from '../../sortByName.js';
 import { loadClockState, saveClockState } from '../../storage/clockStorage.js';
 import {
   loadCredentials,
@@ -69,6 +70,8 @@ const fetchSnapshot =
     const { serverTime } = snapshot;
     return {
       ...snapshot,
+      // Collation is slow on Hermes, so it happens here and not at launch or after each unlock.
+      locks: sortByName(snapshot.locks, lock => lock.name ?? ''),
       serverOffsetMs: clamp(0, serverTime - clock.getNow(), serverTime - sentAt),
     };
   };

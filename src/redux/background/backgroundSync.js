@@ -56,9 +56,14 @@ const startBackgroundSync = (store, network) => {
     wasConnected = isConnected;
   };
 
+  // iOS also turns 'active' after Face ID, when a new credential would cost the unlock a reconnect.
+  let wasInBackground = AppState.currentState === 'background';
   const handleAppStateChange = appState => {
     dispatch(checkClock());
-    if (appState === 'active') {
+    if (appState === 'background') {
+      wasInBackground = true;
+    } else if (appState === 'active' && wasInBackground) {
+      wasInBackground = false;
       requestFullSync();
     }
   };

@@ -10,7 +10,6 @@ const STATE_FIELDS = [
   'stateChangedAt',
   'holderUserId',
   'holderName',
-  'heldSince',
 ];
 
 /**
@@ -33,7 +32,7 @@ const mergeObservation = (lock, observation) => {
 
 const locksSlice = createSlice({
   name: 'locks',
-  // Locks by id.
+  // Locks by id, in the snapshot's order.
   initialState: {},
   reducers: {
     locksObserved: (state, { payload: observations }) => {

@@ -1,8 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import groupBy from 'lodash-es/groupBy.js';
 
-import { sortByName } from '../../sortByName.js';
-
 const selectLock = (state, lockId) => state.locks[lockId];
 
 /** A lock that was reset by hand and paired again has two entries; the unnamed one is the new one. */
@@ -16,7 +14,7 @@ const isOpen = lock => lock.state === 'unlocked';
 const isInService = lock => lock.name !== null && lock.retiredAt === null;
 
 const selectLocksInService = createSelector([state => state.locks], locksById =>
-  sortByName(Object.values(locksById).filter(isInService)),
+  Object.values(locksById).filter(isInService),
 );
 
 const selectLocksBySiteId = createSelector([selectLocksInService], locks =>
