@@ -11,7 +11,7 @@ import {
   pickDateTime,
   pressButton,
   pressControl,
-} from '../../mocks/app/userActions.js';
+} from '../../mocks/app/interactions.js';
 
 let yard;
 let ana;

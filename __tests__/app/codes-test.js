@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { signInOnPhone } from '../../mocks/app/phone.js';
 import { createOrganization } from '../../mocks/app/scenario.js';
-import { enterText, findText, openLock, pressButton } from '../../mocks/app/userActions.js';
+import { enterText, findText, openLock, pressButton } from '../../mocks/app/interactions.js';
 
 const DIGITS_PATTERN = /^\d{8}$/;
 

@@ -1,6 +1,6 @@
 import { signInOnPhone } from '../../mocks/app/phone.js';
 import { createOrganization } from '../../mocks/app/scenario.js';
-import { findText, pressButton } from '../../mocks/app/userActions.js';
+import { findText, pressButton } from '../../mocks/app/interactions.js';
 
 test('a rendering error is reported, and Retry brings the app back', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});

@@ -7,7 +7,7 @@ import {
   pressButton,
   unlockCurrentLock,
   waitForSync,
-} from '../../mocks/app/userActions.js';
+} from '../../mocks/app/interactions.js';
 
 let yard;
 

@@ -12,7 +12,7 @@ import {
   pressButton,
   pressControl,
   waitForNotice,
-} from '../../mocks/app/userActions.js';
+} from '../../mocks/app/interactions.js';
 
 const OVERRIDE_TITLE = 'Mia took over Main Gate';
 

@@ -8,7 +8,7 @@ import {
   openLock,
   pressButton,
   pressControl,
-} from '../../mocks/app/userActions.js';
+} from '../../mocks/app/interactions.js';
 
 let yard;
 

@@ -9,7 +9,7 @@ import {
   pressButton,
   waitForServer,
   waitForSync,
-} from '../../mocks/app/userActions.js';
+} from '../../mocks/app/interactions.js';
 
 let yard;
 let toolCrib;

@@ -11,7 +11,7 @@ import {
   pullToRefresh,
   waitForServer,
   waitForSync,
-} from '../../mocks/app/userActions.js';
+} from '../../mocks/app/interactions.js';
 import { colors } from '../../src/assets/colors.js';
 
 let yard;

@@ -12,7 +12,7 @@ import {
   signOutFromSettings,
   unlockCurrentLock,
   waitForServer,
-} from '../../mocks/app/userActions.js';
+} from '../../mocks/app/interactions.js';
 
 const BIOMETRIC_LABEL = 'Confirm before unlocking';
 

@@ -3,7 +3,7 @@ import { doc, getDoc } from 'firebase/firestore';
 
 import { launchPhone } from '../../mocks/app/phone.js';
 import { createOrganization, createScenario } from '../../mocks/app/scenario.js';
-import { findText, pressButton } from '../../mocks/app/userActions.js';
+import { findText, pressButton } from '../../mocks/app/interactions.js';
 
 const startSignIn = async (state, scenario = createScenario()) => {
   const account = scenario.createAccount('Ana');

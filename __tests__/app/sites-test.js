@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { DAY_MS, MINUTE_MS } from '../../functions/domain/limits.js';
 import { launchPhone, signInOnPhone } from '../../mocks/app/phone.js';
 import { createOrganization, createScenario } from '../../mocks/app/scenario.js';
-import { enterText, findText, openTab, pressButton } from '../../mocks/app/userActions.js';
+import { enterText, findText, openTab, pressButton } from '../../mocks/app/interactions.js';
 
 const listSites = async yard => (await yard.manager.callFunction('getSnapshot')).sites;
 

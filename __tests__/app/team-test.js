@@ -11,7 +11,7 @@ import {
   pressButton,
   pressControl,
   waitForNotice,
-} from '../../mocks/app/userActions.js';
+} from '../../mocks/app/interactions.js';
 
 let yard;
 

@@ -17,7 +17,7 @@ import {
   unlockCurrentLock,
   waitForNotice,
   waitForServer,
-} from '../../mocks/app/userActions.js';
+} from '../../mocks/app/interactions.js';
 
 let yard;
 let ana;

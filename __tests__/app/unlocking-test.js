@@ -13,7 +13,7 @@ import {
   unlockCurrentLock,
   waitForServer,
   waitForSync,
-} from '../../mocks/app/userActions.js';
+} from '../../mocks/app/interactions.js';
 
 let yard;
 let ana;

@@ -7,7 +7,7 @@ import FakeDateTimePicker from '../../dev/fakes/FakeDateTimePicker.js';
 import { createFakeDevice } from '../../dev/fakes/fakeDevice.js';
 import { createFakeViewfinder } from '../../dev/fakes/fakeViewfinder.js';
 import { registerCleanup } from './cleanup.js';
-import { findText, pressButton } from './userActions.js';
+import { findText, pressButton } from './interactions.js';
 
 // The app reacts to real I/O at times that no test controls, so updates cannot be wrapped in act().
 beforeEach(() => {
