@@ -48,14 +48,14 @@ describe('battery', () => {
 });
 
 describe('last seen', () => {
-  test('a sighting of the stored state confirms it', async () => {
+  test('a status report of the stored state confirms it', async () => {
     server.clock.advanceTime(DAY_MS);
     await manager.uploadItems(lock.buildStatus({ stateSequenceNumber: 0 }));
 
     expect(await manager.readLock(lockId)).toMatchObject({ lastSeenAt: START_TIME + DAY_MS });
   });
 
-  test('a sighting of another state neither confirms nor changes the stored one', async () => {
+  test('a status report of another state neither confirms nor changes the stored one', async () => {
     server.clock.advanceTime(DAY_MS);
     await manager.uploadItems(lock.buildStatus({ stateSequenceNumber: 7 }));
 

@@ -199,6 +199,15 @@ describe('override', () => {
     });
   });
 
+  test('the lock keeps the time at which it was opened', async () => {
+    await alice.uploadItems(lock.recordUnlock(alice));
+    await manager.uploadItems(
+      lock.recordUnlock(manager, { isOverride: true, at: START_TIME + 1000 }),
+    );
+
+    expect((await manager.readLock(lockId)).stateChangedAt).toBe(START_TIME);
+  });
+
   test('the former holder is told once', async () => {
     await alice.uploadItems(lock.recordUnlock(alice));
     const override = lock.recordUnlock(manager, { isOverride: true });

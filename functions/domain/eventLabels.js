@@ -22,27 +22,17 @@ const REASON_LABELS = new Map([
   // The phone
   ['accessStale', 'offline for over 24 hours'],
   ['clockChanged', 'phone clock was changed'],
-  ['biometricsFailed', 'identity not confirmed'],
-  ['biometricsUnavailable', 'identity not confirmed'],
   // The lock
   ['override', 'override'],
   ['alreadyUnlocked', 'already unlocked'],
-  ['alreadyLocked', 'already locked'],
   ['shackleOpen', 'shackle was open'],
   ['credentialExpired', 'offline for over 24 hours'],
   ['credentialRevoked', 'access revoked'],
   ['outsideAccessInterval', 'outside allowed hours'],
   ['notAllowed', 'refused by the lock'],
   // The Bluetooth link
-  ['bluetoothOff', 'Bluetooth was off'],
-  ['bluetoothDenied', 'Bluetooth not allowed'],
-  ['bluetoothUnsupported', 'phone has no Bluetooth'],
-  ['bluetoothFailed', 'Bluetooth problem'],
-  ['locationServicesOff', 'location services were off'],
-  ['outOfRange', 'out of range'],
   ['lockTimeout', "lock didn't respond"],
   ['connectionLost', 'connection lost'],
-  ['lockAuthenticationFailed', 'lock not recognized'],
   // The server
   ['notMember', 'no longer on the team'],
   ['withdrawn', 'withdrawn'],

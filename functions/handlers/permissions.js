@@ -1,5 +1,6 @@
 import chunk from 'lodash-es/chunk.js';
 
+import { isInService } from '../domain/lockService.js';
 import {
   createPermissionsSchema,
   listPermissionsSchema,
@@ -17,7 +18,6 @@ import {
   queryUserPermissions,
   readPermissions,
 } from '../store/grants.js';
-import { isInService } from '../store/locks.js';
 import { isActiveMembership, readMembership } from '../store/memberships.js';
 
 // Each lock id of each permission is an index entry, and a commit may hold only 10 MiB.

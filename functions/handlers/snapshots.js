@@ -2,6 +2,7 @@ import unionBy from 'lodash-es/unionBy.js';
 
 import { getAccessIntervals } from '../domain/access.js';
 import { OFFLINE_ACCESS_MS } from '../domain/limits.js';
+import { isInService } from '../domain/lockService.js';
 import { organizationRequestSchema } from '../domain/schemas/fields.js';
 import { issueCredential } from '../protocol/credential.js';
 import { presentLock, presentPermission, presentSite, presentTransfer } from '../responses.js';
@@ -9,7 +10,7 @@ import { readDocument, readDocuments, readQuery } from '../store/documents.js';
 import { readAssignedCodes, readGrantedLocks, readRecentPermissions } from '../store/grants.js';
 import { encryptPendingConfig, getLiveCodes, hasPendingRevocation } from '../store/lockConfig.js';
 import { readLockKeys } from '../store/lockKeys.js';
-import { isInService, queryPairedLocks, readHeldLocks } from '../store/locks.js';
+import { queryPairedLocks, readHeldLocks } from '../store/locks.js';
 import { querySites } from '../store/sites.js';
 import { isOverdue, readUserTransfers } from '../store/transfers.js';
 

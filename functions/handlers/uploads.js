@@ -51,14 +51,14 @@ const reviewStatementItem = ({ membership, now }, item) => {
   if (isActiveMembership(membership)) {
     return type === 'attempt'
       ? { result: STORED, lockId, attempt: statement }
-      : { result: STORED, lockId, sighting: statement };
+      : { result: STORED, lockId, statusReport: statement };
   }
   return membership && type === 'attempt'
     ? reviewFormerMemberAttempt(statement)
     : { result: REFUSED };
 };
 
-/** The `result` for `item`, with the `record`, `attempt` or `sighting` to store for `lockId`. */
+/** The `result` for `item`, with the `record`, `attempt` or `statusReport` to store for `lockId`. */
 const reviewItem = (context, item, lockKeys) => {
   if (!item) {
     return rejectAsInvalid('invalidInput');
@@ -87,7 +87,7 @@ const uploadEvents = async (callerContext, { items: rawItems }) => {
       ingestLockBatch(context, lockId, {
         records: compact(lockReviews.map(({ record }) => record)),
         attempts: compact(lockReviews.map(({ attempt }) => attempt)),
-        sightings: compact(lockReviews.map(({ sighting }) => sighting)),
+        statusReports: compact(lockReviews.map(({ statusReport }) => statusReport)),
       }),
     ),
   );

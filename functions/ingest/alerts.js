@@ -1,3 +1,4 @@
+import { isInService } from '../domain/lockService.js';
 import {
   describeFlaggedEvent,
   describeKeypadLockout,
@@ -5,7 +6,6 @@ import {
   describeRemovedHolder,
 } from '../messages/notifications.js';
 import { omitTransaction } from '../store/context.js';
-import { isInService } from '../store/locks.js';
 import { readActiveMembership } from '../store/memberships.js';
 import { notifyManagers } from '../store/push.js';
 

@@ -22,7 +22,7 @@ const readLockSites = async (context, lock, items) => {
   return { site: sites.get(lock.siteId), getSiteAt: at => sites.get(getSiteIdAt(lock, at)) };
 };
 
-const storeBatch = async (context, lockId, { records, attempts, sightings }) => {
+const storeBatch = async (context, lockId, { records, attempts, statusReports }) => {
   const lock = await requireLock(context, lockId);
   const newRecords = records.filter(record => isFirstArrival(lock.logProgress, record));
   const { gaps, ...logFields } = advanceLogProgress(lock.logProgress, newRecords);
@@ -42,7 +42,7 @@ const storeBatch = async (context, lockId, { records, attempts, sightings }) => 
     appendEvent(context, event);
   }
   const nextLock = {
-    ...applyUpload(lock, { recordEvents, newRecords, sightings, site, now: context.now }),
+    ...applyUpload(lock, { recordEvents, newRecords, statusReports, site, now: context.now }),
     ...logFields,
   };
   if (!isEqual(nextLock, lock)) {
@@ -57,7 +57,7 @@ const storeBatch = async (context, lockId, { records, attempts, sightings }) => 
 
 /**
  * Stores one lock's share of an upload in one transaction: decrypted `records`, and the caller's
- * `attempts` and `sightings`. Repeating any part of it, in any order, changes nothing further.
+ * `attempts` and `statusReports`. Repeating any part of it, in any order, changes nothing further.
  */
 const ingestLockBatch = async (context, lockId, batch) => {
   const records = sortBy(uniqBy(batch.records, 'sequenceNumber'), 'sequenceNumber');

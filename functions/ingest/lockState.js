@@ -25,7 +25,7 @@ const applyRecordEvents = (lock, recordEvents, { site, now }) => {
     ...lock,
     state: holder ? 'unlocked' : 'locked',
     stateSequenceNumber: lastEvent.sequenceNumber,
-    stateChangedAt: lastEvent.at,
+    stateChangedAt: isSameOpening ? lock.stateChangedAt : lastEvent.at,
     holderUserId: holder?.userId ?? null,
     holderName: holder?.userName ?? null,
     lastSeenAt: Math.max(lock.lastSeenAt, Math.min(lastEvent.at, now)),
@@ -36,9 +36,9 @@ const applyRecordEvents = (lock, recordEvents, { site, now }) => {
     : { ...changedLock, leftOpenAlertAt: getLeftOpenAlertTime(changedLock, site) };
 };
 
-/** A sighting confirms the stored state only if the lock had not changed since. */
-const applySightings = (lock, sightings) => {
-  const confirmationTimes = sightings
+/** A status report confirms the stored state only if the lock had not changed since. */
+const applyStatusReports = (lock, statusReports) => {
+  const confirmationTimes = statusReports
     .filter(({ stateSequenceNumber }) => stateSequenceNumber === lock.stateSequenceNumber)
     .map(({ at }) => at);
   return { ...lock, lastSeenAt: Math.max(lock.lastSeenAt, ...confirmationTimes) };
@@ -60,15 +60,15 @@ const applyBatteryReadings = (lock, readings, now) => {
   };
 };
 
-const applyUpload = (lock, { recordEvents, newRecords, sightings, site, now }) => {
+const applyUpload = (lock, { recordEvents, newRecords, statusReports, site, now }) => {
   const withState = applyRecordEvents(lock, recordEvents, { site, now });
-  const withSightings = applySightings(withState, sightings);
+  const withStatusReports = applyStatusReports(withState, statusReports);
   const appliedVersions = newRecords
     .filter(({ type }) => type === 'configApplied')
     .map(({ configVersion }) => configVersion);
   const newOverrides = recordEvents.filter(isOverride).map(event => event.sequenceNumber);
   return {
-    ...applyBatteryReadings(withSightings, [...newRecords, ...sightings], now),
+    ...applyBatteryReadings(withStatusReports, [...newRecords, ...statusReports], now),
     appliedConfigVersion: Math.max(lock.appliedConfigVersion, ...appliedVersions),
     unresolvedOverrides: [...lock.unresolvedOverrides, ...newOverrides],
   };

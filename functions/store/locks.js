@@ -1,5 +1,6 @@
 import { getNextClosingTime } from '../domain/closingTime.js';
 import { MINUTE_MS } from '../domain/limits.js';
+import { isInService } from '../domain/lockService.js';
 import { Refusal } from '../refusal.js';
 import { readQuery, requireDocument } from './documents.js';
 
@@ -40,9 +41,6 @@ const buildPairedLock = ({ now, organization }, { serial, pairingKeyRef }) => ({
   appliedConfigVersion: 0,
   config: { codes: [], revocations: [], codeRevocationVersion: 0 },
 });
-
-/** Whether `lock` has been given a name and a site, and is not retired. */
-const isInService = lock => lock.siteId !== null && lock.retiredAt === null;
 
 const getLockName = lock => lock.name ?? lock.serial;
 
@@ -87,7 +85,6 @@ export {
   getLeftOpenAlertTime,
   getLockName,
   getSiteIdAt,
-  isInService,
   queryPairedLocks,
   queryUnretiredLocks,
   readHeldLocks,
