@@ -144,6 +144,25 @@ describe('sharing a connection', () => {
 });
 
 describe('ending a connection', () => {
+  test('closeIdleConnections frees the lock at once', async () => {
+    await transport.connectToLock(target);
+
+    await transport.closeIdleConnections();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(lock.getState().isConnected).toBe(false);
+  });
+
+  test('closeIdleConnections keeps a retained connection', async () => {
+    transport.retainConnection(target);
+    await transport.connectToLock(target);
+
+    await transport.closeIdleConnections();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(lock.getState().isConnected).toBe(true);
+  });
+
   test('a connection ends after 10 s idle', async () => {
     await transport.connectToLock(target);
 

@@ -5,6 +5,8 @@ const createConnectionPool = connector => {
   const entriesBySerial = new Map();
   const retentions = new Set();
 
+  const hasRetention = serial => [...retentions].some(retention => retention.serial === serial);
+
   /** Rethrows `outOfRange`, since a second search would only double the wait. */
   const closeEntry = async entry => {
     try {
@@ -22,7 +24,7 @@ const createConnectionPool = connector => {
       await closeEntry(previousEntry);
     }
     const { serial } = target;
-    const isRetained = () => [...retentions].some(retention => retention.serial === serial);
+    const isRetained = () => hasRetention(serial);
     const runHandshake = channel => openLockConnection({ channel, target, isRetained });
     return connector.connect({ serial, signal, runHandshake });
   };
@@ -59,9 +61,16 @@ const createConnectionPool = connector => {
     };
   };
 
+  /** Closes each connection that is not retained, once its commands have finished. */
+  const closeIdleConnections = () => {
+    const entries = [...entriesBySerial.values()];
+    const idleEntries = entries.filter(({ target }) => !hasRetention(target.serial));
+    return Promise.allSettled(idleEntries.map(closeEntry));
+  };
+
   const forgetConnections = () => entriesBySerial.clear();
 
-  return { getConnection, retainConnection, forgetConnections };
+  return { getConnection, retainConnection, closeIdleConnections, forgetConnections };
 };
 
 export { createConnectionPool };

@@ -67,6 +67,7 @@ const createLockTransport = ({ createBleManager }) => {
       pairLock({ connector, serial, signal: disconnectSignal, registerLock }),
     connectToLock,
     retainConnection: pool.retainConnection,
+    closeIdleConnections: pool.closeIdleConnections,
     disconnectAll,
     unlock: (target, { eventId, isOverride = false }) =>
       sendLatchCommand(target, { type: 'unlock', eventId, isOverride }),
