@@ -115,6 +115,17 @@ test('switching off "Locks left open" cancels the reminder', async () => {
   await waitForReminderCount(phone, 0);
 });
 
+test('switching organization keeps the reminder', async () => {
+  await (await createOrganization(yard, 'South Yard')).invitePerson(ana.account);
+  const phone = await signInOnPhone(yard, ana);
+  await waitForReminderCount(phone, 1);
+
+  await pressButton('Accept');
+
+  await findText('No locks yet');
+  expect(phone.getState().scheduledNotices).toHaveLength(1);
+});
+
 test('a manager is told of a lock that is open 30 minutes after closing', async () => {
   const phone = await signInOnPhone(yard, yard.manager);
   yard.setSiteTime('2027-01-12T17:30');

@@ -113,6 +113,22 @@ test('an offline phone names a holder that the server has not told it about', as
   expect(await screen.findByLabelText('Responsible: Ben')).toBeVisible();
 });
 
+test('a worker whose access was revoked while they held a lock offline can still lock it', async () => {
+  const phone = await signInAndGoOffline();
+  await phone.launchApp();
+  await openLock('Main Gate');
+  await unlockCurrentLock();
+  const [permission] = await yard.listPermissions(ana);
+  await yard.manager.callFunction('revokePermission', { permissionId: permission.id });
+
+  phone.setState({ networkMode: 'online' });
+  // The revocation reaches the lock only through a refreshed snapshot that still has that lock.
+  await waitFor(() => expect(yard.gate.hardware.getState().revocations).toHaveLength(1));
+  await pressButton('Lock');
+
+  await waitFor(() => expect(yard.gate.hardware.getState().state).toBe('locked'));
+});
+
 test('the lock refuses a removed offline worker once a refreshed phone has connected', async () => {
   const phone = await signInAndGoOffline();
   await yard.manager.callFunction('removeMember', { userId: ana.userId });

@@ -112,6 +112,17 @@ test('locking with the shackle open tells the worker to push it shut', async () 
   expect(await findText(/The shackle is open/)).toBeVisible();
 });
 
+test('tapping Lock after closing by hand reports the closing', async () => {
+  await openGate();
+  await unlockCurrentLock();
+  await waitForSync();
+  yard.gate.hardware.closeByHand();
+
+  await lockCurrentLock();
+
+  await waitForServer(async () => expect((await yard.readServerLock()).state).toBe('locked'));
+});
+
 test('an unlock of a lock that someone else holds is denied and names the holder', async () => {
   const ben = await yard.addWorker('Ben');
   await ben.unlock(yard.gate.id);

@@ -1,7 +1,7 @@
 import { REFUSAL_REASONS } from '../../functions/domain/reasons.js';
 import { getErrorMessage } from '../../src/views/text/errorMessages.js';
 import { describeSchedule } from '../../src/views/text/scheduleText.js';
-import { formatNearbyTime } from '../../src/views/text/timeText.js';
+import { formatRelativeTime } from '../../src/views/text/timeText.js';
 
 const TIME_ZONE = 'America/Chicago';
 
@@ -33,7 +33,7 @@ test.each([
   ['2027-01-13T06:30Z', 'Wed 12:30 AM'],
   ['2027-01-19T14:00Z', 'Jan 19, 8:00 AM'],
 ])('on Tuesday morning at the site, %s reads "%s"', (time, expectedText) => {
-  const text = formatNearbyTime(Date.parse(time), TIME_ZONE, Date.parse('2027-01-12T14:00Z'));
+  const text = formatRelativeTime(Date.parse(time), TIME_ZONE, Date.parse('2027-01-12T14:00Z'));
 
   expect(normalizeSpaces(text)).toBe(expectedText);
 });

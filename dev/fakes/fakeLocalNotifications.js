@@ -61,6 +61,7 @@ const createFakeLocalNotifications = (deviceState, clock, systemPermissions) => 
   updateTray();
 
   return {
+    checkPermission: () => systemPermissions.checkPermission('notifications'),
     requestPermission: () => systemPermissions.requestPermission('notifications'),
     showNotice: async notice => {
       displayNotice(notice);

@@ -12,6 +12,7 @@ const createPushService = ({ auth, firestore, keyValueStore, localNotifications 
   const deliveryMutex = new Mutex();
   const scheduleMutex = new Mutex();
   let stopListening = null;
+  let permissionRequest = null;
 
   const deliverNewMessages = async (userId, documents) => {
     const deliveredIds = await loadDeliveredIds(keyValueStore, userId);
@@ -35,7 +36,8 @@ const createPushService = ({ auth, firestore, keyValueStore, localNotifications 
       query(notifications, orderBy('createdAt', 'desc'), limit(MAX_BACKLOG_COUNT)),
       ({ docs }) => deliveryMutex.runExclusive(() => deliverNewMessages(userId, docs)),
     );
-    await localNotifications.requestPermission();
+    permissionRequest = localNotifications.requestPermission();
+    await permissionRequest;
     return notifications.path;
   };
 
@@ -51,16 +53,19 @@ const createPushService = ({ auth, firestore, keyValueStore, localNotifications 
 
   /** Resolves to false when the user has turned the app's notifications off. */
   const show = async notice => {
-    const isAllowed = await localNotifications.requestPermission();
+    await permissionRequest;
+    const isAllowed = await localNotifications.checkPermission();
     if (isAllowed) {
       await localNotifications.showNotice(notice);
     }
     return isAllowed;
   };
 
-  const replaceScheduledNotices = scheduledNotices =>
+  /** Replaces the scheduled notices whose ids start with `idPrefix`. */
+  const replaceScheduledNotices = (idPrefix, scheduledNotices) =>
     scheduleMutex.runExclusive(async () => {
-      const currentIds = await localNotifications.listScheduledNoticeIds();
+      const scheduledIds = await localNotifications.listScheduledNoticeIds();
+      const currentIds = scheduledIds.filter(id => id.startsWith(idPrefix));
       const nextIds = scheduledNotices.map(({ notice }) => notice.id);
       await Promise.all([
         ...difference(currentIds, nextIds).map(id => localNotifications.cancelNotice(id)),

@@ -68,10 +68,11 @@ const buildNotification = ({ id, title, body, category, data, timeoutMs }) => ({
 
 const isAuthorized = settings => settings.authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 
+const checkPermission = async () => isAuthorized(await notifee.getNotificationSettings());
+
 // The check comes first because Android settles a request only once the app is in the foreground.
 const requestPermission = async () =>
-  isAuthorized(await notifee.getNotificationSettings()) ||
-  isAuthorized(await notifee.requestPermission());
+  (await checkPermission()) || isAuthorized(await notifee.requestPermission());
 
 const showNotice = async notice => {
   await registerCategory(notice.category);
@@ -117,6 +118,7 @@ const createLocalNotifications = () => {
     .catch(error => crashReporter.reportError(error, 'initialNotification'));
 
   return {
+    checkPermission,
     requestPermission,
     showNotice,
     scheduleNotice,

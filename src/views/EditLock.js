@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
+import { isInService } from '../../functions/domain/lockService.js';
 import { lockFieldsSchema } from '../../functions/domain/schemas/lockSchemas.js';
 import { useSaveLock } from '../queries/lockQueries.js';
-import { isInService } from '../redux/selectors/lockSelectors.js';
 import { selectSites } from '../redux/selectors/siteSelectors.js';
 import FormField from './components/FormField.js';
 import FormScreen from './components/FormScreen.js';

@@ -22,7 +22,7 @@ import { buildLockSections, buildMemberSections } from './text/selectionSections
 
 const REVOKE_QUESTION = {
   title: 'Revoke this permission?',
-  message: 'It ends as soon as their phone has a signal, and within 24 hours in any case.',
+  message: 'It ends when their app next refreshes, and within 24 hours in any case.',
   confirmLabel: 'Revoke',
 };
 

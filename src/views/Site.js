@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 
 import { useActiveMembers } from '../queries/memberQueries.js';
-import { triageLocks } from '../redux/selectors/attentionSelectors.js';
+import { partitionLocksByStatus } from '../redux/selectors/attentionSelectors.js';
 import { selectSitesWithLocks } from '../redux/selectors/siteSelectors.js';
 import Button from './components/Button.js';
 import ConnectionNotice from './components/ConnectionNotice.js';
@@ -26,7 +26,10 @@ const Site = ({ navigation, route }) => {
     return <MissingItem title="Site" />;
   }
 
-  const { openLocks, problemLocks, healthyLocks } = triageLocks(site.locks, { members, now });
+  const { openLocks, problemLocks, healthyLocks } = partitionLocksByStatus(site.locks, {
+    members,
+    now,
+  });
   const closingText = site.closingTime && `Closes ${formatTimeOfDay(site.closingTime)}`;
 
   return (

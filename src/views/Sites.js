@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 
-import { triageLocks } from '../redux/selectors/attentionSelectors.js';
+import { partitionLocksByStatus } from '../redux/selectors/attentionSelectors.js';
 import { selectLocksInService } from '../redux/selectors/lockSelectors.js';
 import { selectOrganizationName } from '../redux/selectors/sessionSelectors.js';
 import { selectSitesWithLocks } from '../redux/selectors/siteSelectors.js';
@@ -24,7 +24,7 @@ const Sites = ({ navigation }) => {
   const sites = useSelector(selectSitesWithLocks);
   const sitesById = useSelector(state => state.snapshot.sitesById);
   const locks = useSelector(selectLocksInService);
-  const { openLocks, problemLocks } = triageLocks(locks, { now });
+  const { openLocks, problemLocks } = partitionLocksByStatus(locks, { now });
   const isEverythingLocked = locks.length > 0 && locks.every(lock => lock.state === 'locked');
   const addAction = {
     label: 'Add site',

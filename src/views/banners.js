@@ -43,7 +43,7 @@ const showAlertBanner = content =>
 
 /** News of a transfer replaces whatever is showing, which may be the request that it ends. */
 const showTransferBanner = content =>
-  showBanner({ icon: 'swap-horizontal', tone: 'accent', queueMode: 'reset', ...content });
+  showBanner({ icon: 'swap-horizontal', tone: 'accent', queueMode: 'immediate', ...content });
 
 const hideBanner = () => Notifier.hideNotification();
 

@@ -98,8 +98,8 @@ const maintainLock = (lockId, status) => async (dispatch, getState) => {
   try {
     await dispatch(relayLockLog(userId, lock));
     const { battery, stateSequenceNumber } = status;
-    const sighting = { type: 'status', id: `${lockId}-status`, battery, stateSequenceNumber };
-    await dispatch(queuePayloads(userId, lock, [{ ...sighting, at: now }]));
+    const statusReport = { type: 'status', id: `${lockId}-status`, battery, stateSequenceNumber };
+    await dispatch(queuePayloads(userId, lock, [{ ...statusReport, at: now }]));
   } finally {
     dispatch(uploadRequested());
   }
@@ -122,4 +122,12 @@ const syncLock = (lockId, onFound) => async dispatch => {
   await dispatch(maintainLock(lockId, status));
 };
 
-export { callLock, getLockTarget, readLockStatus, recordLockStatus, syncLock };
+/** A command's response can reveal records made since the last sync, such as closing by hand. */
+const syncLockIfBehind = lockId => async (dispatch, getState) => {
+  const lock = selectLock(getState(), lockId);
+  if (lock && lock.stateSequenceNumber >= lock.nextLogSequenceNumber) {
+    await dispatch(syncLock(lockId));
+  }
+};
+
+export { callLock, getLockTarget, readLockStatus, recordLockStatus, syncLock, syncLockIfBehind };

@@ -7,6 +7,7 @@ import { getCurrentTime } from './clockActions.js';
 
 // Long enough to cover a weekend away, short enough that a new phone does not replay old alerts.
 const ALERT_LIFETIME_MS = 4 * DAY_MS;
+const TRANSFER_OUTCOME_LIFETIME_MS = DAY_MS;
 
 const PREFERENCES_BY_TYPE = {
   transferRequested: 'transfers',
@@ -23,6 +24,13 @@ const PREFERENCES_BY_TYPE = {
   keypadLockout: 'security',
 };
 
+const getLifetime = ({ isRequest, transferId }) => {
+  if (isRequest) {
+    return TRANSFER_TIMEOUT_MS;
+  }
+  return transferId ? TRANSFER_OUTCOME_LIFETIME_MS : ALERT_LIFETIME_MS;
+};
+
 /** Refreshes what `notification` concerns. Resolves to the notice to show for it, or null. */
 const receiveNotification =
   ({ id, type, title, body, createdAt, orgId, lockId, transferId, eventId }) =>
@@ -30,8 +38,8 @@ const receiveNotification =
     const { userId, preferences } = selectUser(getState());
     const isRequest = type === 'transferRequested';
     const requestNoticeId = `transfer-${transferId}`;
-    const lifetimeMs = transferId ? TRANSFER_TIMEOUT_MS : ALERT_LIFETIME_MS;
-    const remainingMs = createdAt + lifetimeMs - dispatch(getCurrentTime());
+    const remainingMs =
+      createdAt + getLifetime({ isRequest, transferId }) - dispatch(getCurrentTime());
 
     dispatch(refreshRequested());
     dispatch(serverDataChanged());

@@ -1,4 +1,5 @@
 import { AppError } from '../../errors.js';
+import { refreshRequested } from '../reducers/syncReducer.js';
 import { callLock, syncLock } from './connectionActions.js';
 import { callServer } from './serverActions.js';
 import { refreshSnapshot } from './snapshotActions.js';
@@ -8,11 +9,17 @@ import { uploadQueuedEvents } from './uploadActions.js';
 const pairLock =
   serial =>
   async (dispatch, _getState, { lockTransport }) => {
-    const { lockId } = await lockTransport.pair(serial, lockPublicKey =>
-      dispatch(callServer('pairLock', { serial, lockPublicKey })),
-    );
-    await dispatch(refreshSnapshot());
-    return lockId;
+    try {
+      const { lockId } = await lockTransport.pair(serial, lockPublicKey =>
+        dispatch(callServer('pairLock', { serial, lockPublicKey })),
+      );
+      await dispatch(refreshSnapshot());
+      return lockId;
+    } catch (error) {
+      // The lock may be paired all the same, and only a refresh can offer "Finish setup" for it.
+      dispatch(refreshRequested());
+      throw error;
+    }
   };
 
 /** Erases the lock's keys, codes and log, after that log has reached the server. */

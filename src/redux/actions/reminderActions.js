@@ -14,20 +14,22 @@ const scheduleClosingReminders =
       ? selectLocksHeldBy(getState(), userId)
       : [];
 
+    // Reminders for the user's other organizations stay scheduled.
+    const idPrefix = `reminder-${orgId}-`;
     const reminders = heldLocks
       .map(lock => ({ lock, site: sitesById[lock.siteId] }))
       .filter(({ site }) => site.closingTime !== null)
       .map(({ lock, site }) => ({
         timestamp: getNextClosingTime(site, now) - serverOffsetMs,
         notice: {
-          id: `reminder-${lock.id}`,
+          id: `${idPrefix}${lock.id}`,
           title: `${lock.name} is still unlocked`,
           body: `It's closing time at ${site.name}. Lock it or hand it over before you leave.`,
           category: 'reminder',
           data: { userId, orgId, lockId: lock.id },
         },
       }));
-    return push.replaceScheduledNotices(reminders);
+    return push.replaceScheduledNotices(idPrefix, reminders);
   };
 
 export { scheduleClosingReminders };

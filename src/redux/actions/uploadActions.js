@@ -6,7 +6,8 @@ import { MAX_EVENTS_PER_CALL } from '../../../functions/domain/limits.js';
 import { RefusalError } from '../../errors.js';
 import { loadPhotoBase64 } from '../../storage/photoStorage.js';
 import { loadQueueItems } from '../../storage/queueStorage.js';
-import { serverDataChanged } from '../reducers/syncReducer.js';
+import { refreshRequested, serverDataChanged } from '../reducers/syncReducer.js';
+import { isOpen, selectLock } from '../selectors/lockSelectors.js';
 import { deleteQueueItems, replaceQueueItems } from './queueActions.js';
 import { callServer } from './serverActions.js';
 
@@ -41,12 +42,27 @@ const applyResults = (userId, items, results) => async dispatch => {
   }
 };
 
-const uploadBatch = (userId, items) => async dispatch => {
+/**
+ * A snapshot read before the server had a record can be wrong in two ways: it omits a lock that the
+ * user holds after losing access, or it lacks the name behind a keypad unlock.
+ */
+const isSnapshotOutdatedBy = (state, { payload }) => {
+  const lock = selectLock(state, payload.lockId);
+  const isRefreshUnfinished = state.sync.startedRefreshNumber > state.sync.appliedRefreshNumber;
+  const isLockIncomplete = !lock || (isOpen(lock) && lock.holderUserId === null);
+  return Boolean(payload.record) && (isRefreshUnfinished || isLockIncomplete);
+};
+
+const uploadBatch = (userId, items) => async (dispatch, getState) => {
   const input = { orgId: items[0].orgId, items: items.map(item => item.payload) };
   const results = await dispatch(callServer('uploadEvents', input, { userId })).then(
     response => response.results,
     error => items.map(() => toRejection(error)),
   );
+  const storedItems = items.filter((_item, index) => results[index].status === 'stored');
+  if (storedItems.some(item => isSnapshotOutdatedBy(getState(), item))) {
+    dispatch(refreshRequested());
+  }
   await dispatch(applyResults(userId, items, results));
 };
 

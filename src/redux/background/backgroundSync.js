@@ -7,7 +7,6 @@ import { uploadProfile } from '../actions/profileActions.js';
 import { refreshSnapshot, refreshSnapshotIfOlder } from '../actions/snapshotActions.js';
 import { uploadQueuedEvents, uploadQueuedPhotos } from '../actions/uploadActions.js';
 import { reachabilityChanged } from '../reducers/syncReducer.js';
-import { selectHasUnknownHolder } from '../selectors/lockSelectors.js';
 import {
   selectIsServerReachable,
   selectIsSignInNeeded,
@@ -19,7 +18,7 @@ import { watchState } from './watchState.js';
 const MAX_SNAPSHOT_AGE_MS = 60 * MINUTE_MS;
 
 /** Keeps the signed-in user's snapshot fresh and their queue uploading. Returns the stop function. */
-const startBackgroundSync = (store, network) => {
+const startBackgroundSync = (store, { lockTransport, network }) => {
   const { dispatch, getState } = store;
   const createTask = thunk => createRetryingTask(() => dispatch(runInBackground(thunk)));
 
@@ -30,10 +29,6 @@ const startBackgroundSync = (store, network) => {
   const eventTask = createTask(async () => {
     await dispatch(uploadQueuedEvents());
     photoTask.requestRun();
-    // Only the server knows whose code opened a lock, and only once it has that lock's record.
-    if (selectHasUnknownHolder(getState())) {
-      refreshTask.requestRun();
-    }
   });
 
   const requestUploads = () => {
@@ -62,6 +57,8 @@ const startBackgroundSync = (store, network) => {
     dispatch(checkClock());
     if (appState === 'background') {
       wasInBackground = true;
+      // The idle timer stops in the background, and an open connection keeps other phones out.
+      lockTransport.closeIdleConnections();
     } else if (appState === 'active' && wasInBackground) {
       wasInBackground = false;
       requestFullSync();

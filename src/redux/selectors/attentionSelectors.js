@@ -22,11 +22,11 @@ const listLockProblems = (lock, { members, now }) => {
 };
 
 /** Splits `locks` into the open ones (longest open first), those with problems, and the rest. */
-const triageLocks = (locks, context) => {
+const partitionLocksByStatus = (locks, context) => {
   const entries = locks.map(lock => ({ ...lock, problems: listLockProblems(lock, context) }));
   const [openLocks, closedLocks] = partition(entries, isOpen);
   const [problemLocks, healthyLocks] = partition(closedLocks, lock => lock.problems.length > 0);
   return { openLocks: sortBy(openLocks, 'stateChangedAt'), problemLocks, healthyLocks };
 };
 
-export { hasLowBattery, triageLocks };
+export { hasLowBattery, partitionLocksByStatus };

@@ -1,6 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import groupBy from 'lodash-es/groupBy.js';
 
+import { isInService } from '../../../functions/domain/lockService.js';
+
 const selectLock = (state, lockId) => state.locks[lockId];
 
 /** A lock that was reset by hand and paired again has two entries; the unnamed one is the new one. */
@@ -10,8 +12,6 @@ const selectLockBySerial = (state, serial) => {
 };
 
 const isOpen = lock => lock.state === 'unlocked';
-
-const isInService = lock => lock.name !== null && lock.retiredAt === null;
 
 const selectLocksInService = createSelector([state => state.locks], locksById =>
   Object.values(locksById).filter(isInService),
@@ -26,13 +26,8 @@ const selectLocksHeldBy = createSelector(
   (locks, userId) => locks.filter(lock => isOpen(lock) && lock.holderUserId === userId),
 );
 
-const selectHasUnknownHolder = state =>
-  selectLocksInService(state).some(lock => isOpen(lock) && lock.holderUserId === null);
-
 export {
-  isInService,
   isOpen,
-  selectHasUnknownHolder,
   selectLock,
   selectLockBySerial,
   selectLocksBySiteId,

@@ -9,7 +9,7 @@ import { useServices } from '../hooks/useServices.js';
 import Icon from './Icon.js';
 
 // Firebase returns its cached ID token until 30 s before that token expires.
-const TOKEN_CHECK_INTERVAL_MS = 25_000;
+const TOKEN_STALE_TIME_MS = 25_000;
 
 /** The photo of `event`: from the phone while it is queued, then from the server. */
 const EventPhoto = ({ event, isThumbnail }) => {
@@ -19,7 +19,7 @@ const EventPhoto = ({ event, isThumbnail }) => {
   const { data: idToken } = useQuery({
     queryKey: ['idToken'],
     queryFn: () => backend.getIdToken(),
-    staleTime: TOKEN_CHECK_INTERVAL_MS,
+    staleTime: TOKEN_STALE_TIME_MS,
     enabled: Boolean(url),
   });
   const remoteSource = useMemo(

@@ -1,8 +1,8 @@
 import { useDispatch } from 'react-redux';
 
+import { isInService } from '../../../functions/domain/lockService.js';
 import { useConfirmLockReset, useRetireLock } from '../../queries/lockQueries.js';
 import { resetLock } from '../../redux/actions/pairingActions.js';
-import { isInService } from '../../redux/selectors/lockSelectors.js';
 import { useConfirm } from '../hooks/useConfirm.js';
 import { useTask } from '../hooks/useTask.js';
 import ActionCard from './ActionCard.js';

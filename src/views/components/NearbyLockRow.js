@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 
-import { isInService, selectLockBySerial } from '../../redux/selectors/lockSelectors.js';
+import { isInService } from '../../../functions/domain/lockService.js';
+import { selectLockBySerial } from '../../redux/selectors/lockSelectors.js';
 import { joinDetails } from '../text/phrases.js';
 import Icon from './Icon.js';
 import ListRow from './ListRow.js';
@@ -15,7 +16,7 @@ const NearbyLockRow = ({ advertisement: { serial, rssi, isPaired }, onPair, onSe
   const lock = useSelector(state => selectLockBySerial(state, serial));
   const signal = SIGNAL_LEVELS.find(({ minRssi }) => rssi >= minRssi);
 
-  const getOffer = () => {
+  const getRowAction = () => {
     if (!isPaired) {
       return { label: 'Ready to pair', icon: 'lock-plus', onPress: () => onPair(serial) };
     }
@@ -29,7 +30,7 @@ const NearbyLockRow = ({ advertisement: { serial, rssi, isPaired }, onPair, onSe
     return { label, icon: 'lock-clock', onPress: () => onSetUp(lock.id) };
   };
 
-  const { label, icon, onPress } = getOffer();
+  const { label, icon, onPress } = getRowAction();
   return (
     <ListRow
       icon={icon}

@@ -19,7 +19,7 @@ const describeProblems = (lock, now) => {
   return lock.problems.map(problem => labelsByProblem[problem]);
 };
 
-/** A manager's view of one result of `triageLocks`. */
+/** A manager's view of one result of `partitionLocksByStatus`. */
 const SiteLockRow = ({ lock, siteName, now }) => {
   const navigation = useNavigation();
   const userId = useSelector(selectUserId);

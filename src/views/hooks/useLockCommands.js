@@ -3,6 +3,8 @@ import { AccessibilityInfo, Vibration } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { closeLock, unlockLock } from '../../redux/actions/commandActions.js';
+import { syncLockIfBehind } from '../../redux/actions/connectionActions.js';
+import { runInBackground } from '../../redux/actions/errorActions.js';
 import { useTask } from './useTask.js';
 
 const SUCCESS_VIBRATION_MS = 200;
@@ -43,6 +45,7 @@ const useLockCommands = lockId => {
   const task = useTask(async performCommand => {
     try {
       await performCommand();
+      dispatch(runInBackground(syncLockIfBehind(lockId)));
     } finally {
       setStep(null);
     }

@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { AppError } from '../../errors.js';
 import { syncLock } from '../../redux/actions/connectionActions.js';
-import { runInBackground } from '../../redux/actions/errorActions.js';
+import { reportUnexpectedError } from '../../redux/actions/errorActions.js';
 import { useBluetooth } from './useBluetooth.js';
 
 // With the search's own duration, this stays under Android's limit of five scans in 30 s.
@@ -36,19 +37,19 @@ const useLockConnection = (lockId, commandError = null) => {
     }
     let isCancelled = false;
     let timer = null;
-    const syncUntilFound = async () => {
-      let isFound = false;
-      const handleFound = () => {
-        isFound = true;
-        setIsInRange(true);
-      };
-      await dispatch(runInBackground(syncLock(lockId, handleFound)));
-      if (!isFound && !isCancelled) {
-        setIsInRange(false);
-        timer = setTimeout(syncUntilFound, SEARCH_PAUSE_MS);
+    const syncWithRetry = async () => {
+      try {
+        await dispatch(syncLock(lockId, () => setIsInRange(true)));
+      } catch (error) {
+        dispatch(reportUnexpectedError(error, 'lockSync'));
+        // Retrying any other failure, such as a full disk, would only keep the lock busy.
+        if (error instanceof AppError && !isCancelled) {
+          setIsInRange(false);
+          timer = setTimeout(syncWithRetry, SEARCH_PAUSE_MS);
+        }
       }
     };
-    syncUntilFound();
+    syncWithRetry();
     return () => {
       isCancelled = true;
       clearTimeout(timer);

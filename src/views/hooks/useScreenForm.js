@@ -12,11 +12,11 @@ import { useUnsavedChangesGuard } from './useUnsavedChangesGuard.js';
 const useScreenForm = (schema, defaultValues) => {
   const navigation = useNavigation();
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
-  const liftGuard = useUnsavedChangesGuard(form.formState.isDirty);
+  const disableGuard = useUnsavedChangesGuard(form.formState.isDirty);
 
   const finishForm = (message, leaveScreen = navigation.goBack) => {
     showSuccessBanner(message);
-    liftGuard();
+    disableGuard();
     leaveScreen();
   };
 

@@ -10,7 +10,7 @@ import { useServices } from './useServices.js';
 /** Restores the stored session and syncs while a user is signed in. Returns whether it is restored. */
 const useSession = () => {
   const store = useStore();
-  const { backend, network } = useServices();
+  const { backend, lockTransport, network } = useServices();
   const isRestored = useSelector(state => state.session.isRestored);
   const userId = useSelector(selectUserId);
   const [restoreError, setRestoreError] = useState(null);
@@ -28,9 +28,9 @@ const useSession = () => {
 
   useEffect(() => {
     if (userId) {
-      return startBackgroundSync(store, network);
+      return startBackgroundSync(store, { lockTransport, network });
     }
-  }, [network, store, userId]);
+  }, [lockTransport, network, store, userId]);
 
   if (restoreError) {
     // The error boundary reports it and offers Retry.

@@ -1,6 +1,11 @@
 import { useServices } from './useServices.js';
 
-const APP_SETTINGS_REASONS = ['bluetoothDenied', 'cameraDenied', 'locationNeeded'];
+const APP_SETTINGS_REASONS = [
+  'bluetoothDenied',
+  'cameraDenied',
+  'locationInaccurate',
+  'locationNeeded',
+];
 
 /** The props of a Button to the system settings page that fixes `reason`, if there is one. */
 const useSettingsAction = reason => {

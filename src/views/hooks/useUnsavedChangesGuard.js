@@ -10,15 +10,15 @@ const DISCARD_QUESTION = {
   cancelLabel: 'Keep editing',
 };
 
-/** Asks `question` before the screen closes. Returns a function that lifts the guard. */
+/** Asks `question` before the screen closes. Returns a function that disables the guard. */
 const useUnsavedChangesGuard = (hasChanges, question = DISCARD_QUESTION) => {
   const navigation = useNavigation();
   const confirmAction = useConfirm();
-  const isLiftedRef = useRef(false);
+  const isDisabledRef = useRef(false);
 
   usePreventRemove(hasChanges, ({ data }) => {
     const leaveScreen = () => navigation.dispatch(data.action);
-    if (isLiftedRef.current) {
+    if (isDisabledRef.current) {
       leaveScreen();
     } else {
       confirmAction(question, leaveScreen);
@@ -26,7 +26,7 @@ const useUnsavedChangesGuard = (hasChanges, question = DISCARD_QUESTION) => {
   });
 
   return () => {
-    isLiftedRef.current = true;
+    isDisabledRef.current = true;
   };
 };
 

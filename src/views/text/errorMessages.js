@@ -19,7 +19,8 @@ const MESSAGES_BY_REASON = {
   // Access
   accessStale: 'Offline access has run out. Refresh with a signal to unlock. Locking still works.',
   clockChanged: "This phone's clock was set back. Find a signal and refresh to unlock.",
-  locationInaccurate: "Can't confirm your location. Step into the open and try again.",
+  locationInaccurate:
+    "Can't confirm your location. Step into the open, and check that precise location is on.",
   locationNeeded: 'Location needed. Allow precise location so Yardkey can see where you are.',
   locationUnavailable: "Can't confirm your location. Check that location is on and try again.",
   noPermission: "Denied: you don't have permission for this lock. Ask your manager.",
@@ -37,7 +38,8 @@ const MESSAGES_BY_REASON = {
 
   // Bluetooth
   alreadyPaired: 'This lock is already paired. It has to be reset first.',
-  bluetoothDenied: 'Yardkey needs Bluetooth to talk to locks. Allow it in Settings.',
+  bluetoothDenied:
+    'Yardkey needs Bluetooth to talk to locks. Allow it in Settings. Older Android phones list it as Location.',
   bluetoothFailed: 'Bluetooth had a problem. Try again.',
   bluetoothOff: 'Bluetooth is off. Turn it on to reach locks.',
   bluetoothUnsupported: "This phone doesn't have the Bluetooth that locks need.",

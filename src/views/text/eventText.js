@@ -2,7 +2,7 @@ import { getActionLabel, getReasonLabel } from '../../../functions/domain/eventL
 import { LOCK_STATES } from './lockText.js';
 import { formatCount, joinDetails } from './phrases.js';
 
-const TRANSFER_LOOK = { icon: 'swap-horizontal', tone: 'neutral' };
+const TRANSFER_ICON_PROPS = { icon: 'swap-horizontal', tone: 'neutral' };
 
 const describeCommand = ({ action, result, accessMethod, userName }) => {
   const { icon, tone } = LOCK_STATES[action === 'unlock' ? 'unlocked' : 'locked'];
@@ -31,20 +31,23 @@ const describeEvent = event => {
     case 'denied':
       return { title: `${userName} was denied`, icon: 'cancel', tone: 'error' };
     case 'transferRequested':
-      return { ...TRANSFER_LOOK, title: `${userName} asked ${counterpartName} to take over` };
+      return { ...TRANSFER_ICON_PROPS, title: `${userName} asked ${counterpartName} to take over` };
     case 'transferAccepted':
-      return { ...TRANSFER_LOOK, title: `${userName} took over from ${counterpartName}` };
+      return { ...TRANSFER_ICON_PROPS, title: `${userName} took over from ${counterpartName}` };
     case 'transferDeclined':
-      return { ...TRANSFER_LOOK, title: `${userName} declined ${counterpartName}'s request` };
+      return { ...TRANSFER_ICON_PROPS, title: `${userName} declined ${counterpartName}'s request` };
     case 'transferExpired':
-      return { ...TRANSFER_LOOK, title: `${userName}'s request to ${counterpartName} expired` };
+      return {
+        ...TRANSFER_ICON_PROPS,
+        title: `${userName}'s request to ${counterpartName} expired`,
+      };
     case 'transferCancelled':
       return {
-        ...TRANSFER_LOOK,
+        ...TRANSFER_ICON_PROPS,
         title: `${userName}'s request to ${counterpartName} was canceled`,
       };
     case 'holderReassigned':
-      return { ...TRANSFER_LOOK, title: `${userName} made ${counterpartName} responsible` };
+      return { ...TRANSFER_ICON_PROPS, title: `${userName} made ${counterpartName} responsible` };
     case 'logGap':
       return {
         title: `${formatCount(event.missingRecordCount, 'record')} missing`,

@@ -2,7 +2,7 @@ import upperFirst from 'lodash-es/upperFirst.js';
 
 import { getReasonLabel } from '../../../functions/domain/eventLabels.js';
 import { joinDetails } from './phrases.js';
-import { formatAge, formatNearbyTime } from './timeText.js';
+import { formatAge, formatRelativeTime } from './timeText.js';
 
 const LOCK_STATES = {
   locked: { label: 'Locked', icon: 'lock', tone: 'locked' },
@@ -34,7 +34,7 @@ const describeLockState = ({ lock, site, userId, now }) => {
     return joinDetails([label, describeConfirmation(lock, now)]);
   }
   return lock.holderUserId === userId
-    ? `${label} since ${formatNearbyTime(lock.stateChangedAt, site.timeZone, now)}`
+    ? `${label} since ${formatRelativeTime(lock.stateChangedAt, site.timeZone, now)}`
     : joinDetails([label, getHolderLabel(lock, userId)]);
 };
 
@@ -51,7 +51,7 @@ const describeBlockedAccess = ({ access, lock, site, now }) => {
       return {
         icon: 'clock-outline',
         message: access.nextAccessTime
-          ? `Outside your hours · opens ${formatNearbyTime(access.nextAccessTime, site.timeZone, now)}`
+          ? `Outside your hours · opens ${formatRelativeTime(access.nextAccessTime, site.timeZone, now)}`
           : 'Your access has ended',
       };
     case 'outsideSiteArea':

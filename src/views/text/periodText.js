@@ -1,5 +1,5 @@
 import { joinDetails } from './phrases.js';
-import { formatNearbyTime } from './timeText.js';
+import { formatRelativeTime } from './timeText.js';
 
 const describePeriodStart = ({ action, accessMethod, reason, userName, counterpartName }) => {
   if (action === 'transferAccepted') {
@@ -38,7 +38,7 @@ const describePeriodEnd = (endEvent, holderUserId) => {
 /** Two lines: when and how a holder's period began, and when and how it ended. */
 const describePeriod = ({ userId, startEvent, endEvent }) => {
   const formatLine = (event, description) =>
-    joinDetails([formatNearbyTime(event.at, event.timeZone, startEvent.at), description]);
+    joinDetails([formatRelativeTime(event.at, event.timeZone, startEvent.at), description]);
   const endLine = endEvent
     ? formatLine(endEvent, describePeriodEnd(endEvent, userId))
     : 'Still responsible';

@@ -33,7 +33,7 @@ const formatZoneName = (time, timeZone) => moment.tz(time, timeZone).format('z')
 const formatPhoneWeekdayTime = time => moment(time).format(`ddd ${TIME_FORMAT}`);
 
 /** The time alone on the same day as `now`, with the weekday within a week, else with the date. */
-const formatNearbyTime = (time, timeZone, now) => {
+const formatRelativeTime = (time, timeZone, now) => {
   const today = moment.utc(toSiteDate(now, timeZone));
   const dayCount = Math.abs(today.diff(moment.utc(toSiteDate(time, timeZone)), 'days'));
   if (dayCount === 0) {
@@ -83,7 +83,7 @@ export {
   formatDayTitle,
   formatDuration,
   formatExactTime,
-  formatNearbyTime,
+  formatRelativeTime,
   formatPhoneWeekdayTime,
   formatShortDate,
   formatShortDateTime,
