@@ -105,7 +105,11 @@ const maintainLock = (lockId, status) => async (dispatch, getState) => {
   }
   const isClockWrong = Math.abs(status.clockMs - now) > MAX_LOCK_CLOCK_ERROR_MS;
   if (isClockWrong && selectIsServerReachable(getState())) {
-    await dispatch(runInBackground(correctLockClock(lockId)));
+    const isCorrected = await dispatch(runInBackground(correctLockClock(lockId)));
+    if (!isCorrected) {
+      // The function is rarely used, and its cold start alone can outlast the timeout.
+      await dispatch(runInBackground(correctLockClock(lockId)));
+    }
   }
 };
 
