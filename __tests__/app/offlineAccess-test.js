@@ -63,6 +63,26 @@ test('after 24 hours offline, unlocking needs a refresh', async () => {
   expect(yard.gate.hardware.getState().commandCounts.unlock).toBe(0);
 });
 
+test('a Refresh that fails says why', async () => {
+  const phone = await signInAndGoOffline();
+  yard.clock.advanceTime(DAY_MS + MINUTE_MS);
+  await phone.launchApp();
+
+  await pressButton('Refresh');
+
+  expect(await findText(/Can't reach Yardkey/)).toBeVisible();
+});
+
+test('an unreadable snapshot is replaced at the next launch', async () => {
+  const phone = await signInOnPhone(yard, ana);
+  await phone.terminateApp();
+  await phone.keyValueStore.setItem('snapshot/header', '{');
+
+  await phone.launchApp();
+
+  expect(await findText('Main Gate')).toBeVisible();
+});
+
 test('after 24 hours offline, locking still works', async () => {
   await ana.unlock(yard.gate.id);
   const phone = await signInAndGoOffline();

@@ -111,6 +111,7 @@ test('an item that the server refuses leaves the queue and shows its reason', as
   await pressButton('1 not accepted');
 
   expect(await findText("Denied. You're no longer on this team.")).toBeVisible();
+  expect(screen.queryByText('Retry now')).toBeNull();
 });
 
 test('a full disk refuses an unlock before any command', async () => {

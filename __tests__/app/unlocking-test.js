@@ -88,6 +88,16 @@ test('a lock that is out of range says so and logs nothing', async () => {
   expect(await yard.listEvents()).toEqual([]);
 });
 
+test('an out-of-range error also changes the Bluetooth reading', async () => {
+  await openGate();
+  yard.gate.hardware.setInRange(false);
+
+  await pressButton('Unlock');
+
+  await findText(/Out of range/);
+  expect(await screen.findByLabelText('Bluetooth: Not nearby')).toBeVisible();
+});
+
 test('a lock that never responds shows the timeout and logs a failed event', async () => {
   await openGate();
   await waitForServer(async () => expect((await yard.readServerLock()).battery).not.toBeNull());

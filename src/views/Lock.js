@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 
+import { isOpen } from '../redux/selectors/lockSelectors.js';
 import { selectIsManager } from '../redux/selectors/sessionSelectors.js';
 import ConnectionNotice from './components/ConnectionNotice.js';
 import HeaderAction from './components/HeaderAction.js';
@@ -64,7 +65,7 @@ const Lock = ({ lock, site, navigation }) => {
       <ScrollContent>
         <LockStatusPanel lock={lock} connection={connection} now={now} />
         {transfer && <TransferCard transfer={transfer} now={now} />}
-        {lock.state === 'unlocked' && (
+        {isOpen(lock) && (
           <OpenLockActions lock={lock} commands={commands} hasPendingTransfer={Boolean(transfer)} />
         )}
         {isManager && <LockManagementMenu lockId={lock.id} now={now} />}

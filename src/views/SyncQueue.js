@@ -45,6 +45,7 @@ const SyncQueue = () => {
   const removal = useTask(item => dispatch(deleteQueueItems(userId, [item])));
 
   const items = loadedItems ?? [];
+  const hasRetryableItems = items.some(item => item.stage !== 'refused');
   const waitingAttempts = items.filter(isWaiting).filter(isAttempt);
   const relayedCount = items
     .filter(isWaiting)
@@ -99,7 +100,7 @@ const SyncQueue = () => {
   );
 
   return (
-    <Screen title="Sync" subtitle={subtitle} footer={items.length > 0 && footer}>
+    <Screen title="Sync" subtitle={subtitle} footer={hasRetryableItems && footer}>
       {hasOrganization && <ConnectionNotice />}
       <RowList
         sections={[

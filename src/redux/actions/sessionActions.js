@@ -19,7 +19,8 @@ const SIGN_IN_TIMEOUT_MS = 15_000;
 const openSession = user => async dispatch => {
   const [queueSummary] = await Promise.all([
     dispatch(loadQueueSummary(user.userId)),
-    dispatch(restoreSnapshot(user.userId)),
+    // The next refresh replaces an unreadable snapshot, so it must not block the launch or the queue.
+    dispatch(runInBackground(restoreSnapshot(user.userId))),
   ]);
   dispatch(sessionOpened({ user, queueSummary }));
 };

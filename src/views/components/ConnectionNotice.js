@@ -44,7 +44,7 @@ const ConnectionNotice = () => {
       <Notice
         icon="clock-alert"
         tone="error"
-        message={accessText}
+        message={recovery.error ? `${accessText} ${getErrorMessage(recovery.error)}` : accessText}
         action={{ ...action, label: 'Refresh' }}
         isStrip
       />

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { isOpen } from '../../redux/selectors/lockSelectors.js';
 import { LOCK_STATES } from '../text/lockText.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
@@ -35,8 +36,7 @@ const LockControls = ({ lock, access, blocked, commands, connection }) => {
     return () => clearTimeout(timer);
   }, [lock.state]);
 
-  const isOpen = lock.state === 'unlocked';
-  const command = isOpen
+  const command = isOpen(lock)
     ? { label: 'Lock', icon: LOCK_STATES.locked.icon, onPress: commands.requestLock }
     : { label: 'Unlock', icon: LOCK_STATES.unlocked.icon, onPress: commands.requestUnlock };
 
@@ -44,7 +44,7 @@ const LockControls = ({ lock, access, blocked, commands, connection }) => {
     if (connection.problemReason) {
       return <ErrorNotice error={{ reason: connection.problemReason }} />;
     }
-    if (commands.error || isOpen) {
+    if (commands.error || isOpen(lock)) {
       return <ErrorNotice error={commands.error} />;
     }
     if (blocked) {
@@ -66,7 +66,7 @@ const LockControls = ({ lock, access, blocked, commands, connection }) => {
       <Button
         {...command}
         label={STEP_LABELS[commands.step] ?? command.label}
-        variant={blocked && !isOpen ? 'neutral' : 'solid'}
+        variant={blocked && !isOpen(lock) ? 'neutral' : 'solid'}
         isMain
         isBusy={commands.step !== null}
         isDisabled={settledState !== lock.state}

@@ -25,6 +25,9 @@ const useLockConnection = (lockId, commandError = null) => {
   const [recheckCount, setRecheckCount] = useState(0);
 
   useEffect(() => {
+    if (commandError?.reason === 'outOfRange') {
+      setIsInRange(false);
+    }
     if (commandError) {
       const timer = setTimeout(() => setRecheckCount(count => count + 1), RECHECK_DELAY_MS);
       return () => clearTimeout(timer);

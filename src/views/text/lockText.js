@@ -1,6 +1,7 @@
 import upperFirst from 'lodash-es/upperFirst.js';
 
 import { getReasonLabel } from '../../../functions/domain/eventLabels.js';
+import { isOpen } from '../../redux/selectors/lockSelectors.js';
 import { joinDetails } from './phrases.js';
 import { formatAge, formatRelativeTime } from './timeText.js';
 
@@ -11,7 +12,7 @@ const LOCK_STATES = {
 };
 
 const getHolderLabel = (lock, userId) => {
-  if (lock.state !== 'unlocked') {
+  if (!isOpen(lock)) {
     return 'No one';
   }
   // The lock knows which code opened it, but only the server knows whose code that is.
@@ -30,7 +31,7 @@ const describeConfirmation = (lock, now) =>
 
 const describeLockState = ({ lock, site, userId, now }) => {
   const { label } = LOCK_STATES[lock.state];
-  if (lock.state !== 'unlocked') {
+  if (!isOpen(lock)) {
     return joinDetails([label, describeConfirmation(lock, now)]);
   }
   return lock.holderUserId === userId
