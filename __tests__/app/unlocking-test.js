@@ -98,6 +98,18 @@ test('an out-of-range error also changes the Bluetooth reading', async () => {
   expect(await screen.findByLabelText('Bluetooth: Not nearby')).toBeVisible();
 });
 
+test('a successful retry after an out-of-range error reads as in range', async () => {
+  await openGate();
+  yard.gate.hardware.setInRange(false);
+  await pressButton('Unlock');
+  await findText(/Out of range/);
+  yard.gate.hardware.setInRange(true);
+
+  await unlockCurrentLock();
+
+  expect(await screen.findByLabelText('Bluetooth: In range')).toBeVisible();
+});
+
 test('a lock that never responds shows the timeout and logs a failed event', async () => {
   await openGate();
   await waitForServer(async () => expect((await yard.readServerLock()).battery).not.toBeNull());

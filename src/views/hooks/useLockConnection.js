@@ -25,11 +25,12 @@ const useLockConnection = (lockId, commandError = null) => {
   const [recheckCount, setRecheckCount] = useState(0);
 
   useEffect(() => {
+    const requestRecheck = () => setRecheckCount(count => count + 1);
     if (commandError?.reason === 'outOfRange') {
       setIsInRange(false);
-    }
-    if (commandError) {
-      const timer = setTimeout(() => setRecheckCount(count => count + 1), RECHECK_DELAY_MS);
+      requestRecheck();
+    } else if (commandError) {
+      const timer = setTimeout(requestRecheck, RECHECK_DELAY_MS);
       return () => clearTimeout(timer);
     }
   }, [commandError]);
